@@ -1,0 +1,43 @@
+import { clsx } from "clsx";
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+
+import { useTheme } from "@/theme/theme-context";
+
+import { Divider } from "./divider";
+
+const VARIANTS = {
+  padded: "rounded-card border border-border bg-card p-4",
+  rows: "rounded-card border border-border bg-card px-4",
+  inset: "rounded-input bg-background p-3.5",
+};
+
+interface CardProps extends Omit<ViewProps, "style"> {
+  /** `rows` draws a divider between its direct children. `inset` is a panel in a card or sheet. */
+  variant?: keyof typeof VARIANTS;
+}
+
+function insertDividers(children: ReactNode): ReactNode {
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((child, index) => (
+      <Fragment key={child.key}>
+        {index > 0 && <Divider />}
+        {child}
+      </Fragment>
+    ));
+}
+
+export function Card({ variant = "padded", className, children, ...props }: CardProps) {
+  const { shadows } = useTheme();
+
+  return (
+    <View
+      className={clsx(VARIANTS[variant], className)}
+      style={variant === "inset" ? undefined : shadows.card}
+      {...props}
+    >
+      {variant === "rows" ? insertDividers(children) : children}
+    </View>
+  );
+}

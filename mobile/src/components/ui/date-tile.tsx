@@ -1,0 +1,27 @@
+import { View } from "react-native";
+
+import { formatDate } from "@/lib/format-datetime";
+
+import { Text } from "./text";
+
+interface DateTileProps {
+  /** An ISO date or datetime. */
+  date: string;
+}
+
+export function DateTile({ date }: DateTileProps) {
+  return (
+    <View
+      accessible
+      aria-label={formatDate(date, "weekdayLong")}
+      className="min-h-12 min-w-12 items-center justify-center rounded-input bg-background p-1"
+    >
+      <Text variant="tab" weight="bold" tone="muted" className="uppercase">
+        {formatDate(date, "weekday")}
+      </Text>
+      <Text variant="heading" maxFontSizeMultiplier={1.3} className="-mb-0.5 -mt-px">
+        {formatDate(date, "day")}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { router } from "expo-router";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { PAGE_PADDING } from "@/theme/layout";
+
+import { IconButton } from "./icon-button";
+import { RefreshControl } from "./refresh-control";
+import { Text } from "./text";
+import { useFooterPadding } from "./use-footer-padding";
+import { useListPadding } from "./use-list-padding";
+
+// Leaves room below a focused field for its error and counter.
+const FOCUSED_FIELD_MARGIN = 48;
+
+interface DetailScreenProps {
+  title: string;
+  /** Defaults to the previous screen, or Home for a screen that a link opened. */
+  onBack?: () => void;
+  /** An `IconButton` at the right of the header. */
+  headerAction?: ReactNode;
+  /** Full-width content between the header and the body, such as the offline banner. */
+  banner?: ReactNode;
+  /** Pinned below the body and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when `children` is a list that scrolls and pads itself. */
+  scrollable?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+export function DetailScreen({
+  title,
+  onBack = navigateBack,
+  headerAction,
+  banner,
+  footer,
+  scrollable = true,
+  onRefresh,
+  children,
+}: DetailScreenProps) {
+  const insets = useSafeAreaInsets();
+  const listPadding = useListPadding("detail");
+  const { paddingBottom, keyboardOffset } = useFooterPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      <View className="flex-row items-center gap-2 px-page py-2">
+        <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+        <Text role="heading" variant="rowTitle" numberOfLines={2} className="flex-1 text-center">
+          {title}
+        </Text>
+        <View className="min-w-11">{headerAction}</View>
+      </View>
+      {banner}
+      {scrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          contentContainerStyle={
+            footer ? { ...listPadding, paddingBottom: PAGE_PADDING } : listPadding
+          }
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl onRefresh={onRefresh} />}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View className="flex-1">{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: -keyboardOffset }}>
+          <View
+            className="gap-3 bg-background px-page pt-3"
+            style={{ paddingBottom }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { EmptyState } from "./empty-state";
+import { useAnnouncement } from "./use-announcement";
+
+const TITLE = "That didn’t load";
+
+interface ErrorStateProps {
+  message?: string;
+  onRetry: () => void;
+  isRetrying?: boolean;
+}
+
+export function ErrorState({
+  message = "Something went wrong on our side. Please try again in a moment.",
+  onRetry,
+  isRetrying,
+}: ErrorStateProps) {
+  useAnnouncement(TITLE);
+
+  return (
+    <EmptyState
+      illustration="error"
+      title={TITLE}
+      message={message}
+      action={{ label: "Retry", onPress: onRetry, pending: isRetrying }}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet } from "react-native";
+import { Calendar } from "react-native-calendars";
+
+import { CalendarContext, type CalendarOptions } from "./calendar-context";
+import { CalendarDay } from "./calendar-day";
+import { CalendarHeader } from "./calendar-header";
+
+const MONDAY = 1;
+
+// The library reads its theme only on mount, so every color comes from our day and header.
+const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
+
+interface MonthCalendarProps extends CalendarOptions {
+  /** A date in the month that is displayed first. */
+  initialDate: string;
+}
+
+export function MonthCalendar({ initialDate, ...options }: MonthCalendarProps) {
+  return (
+    <CalendarContext value={options}>
+      <Calendar
+        current={initialDate}
+        firstDay={MONDAY}
+        hideExtraDays
+        customHeader={CalendarHeader}
+        dayComponent={CalendarDay}
+        theme={CALENDAR_THEME}
+        style={styles.calendar}
+      />
+    </CalendarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Extends into the parent's padding, so that seven 44-point days fit a 320-point sheet.
+  calendar: { marginHorizontal: -14, paddingLeft: 0, paddingRight: 0 },
+});

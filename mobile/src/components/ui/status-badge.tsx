@@ -1,0 +1,22 @@
+import { clsx } from "clsx";
+
+import type { Tone } from "@/theme/tones";
+
+import { Text } from "./text";
+import { TintedView } from "./tinted-view";
+
+export interface StatusBadgeProps {
+  label: string;
+  tone: Tone;
+  className?: string;
+}
+
+export function StatusBadge({ label, tone, className }: StatusBadgeProps) {
+  return (
+    <TintedView tone={tone} className={clsx("rounded-full px-2.5 py-[3px]", className)}>
+      <Text variant="badge" tone={tone}>
+        {label}
+      </Text>
+    </TintedView>
+  );
+}

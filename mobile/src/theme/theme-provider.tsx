@@ -1,0 +1,39 @@
+import "./global.css";
+
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { colorScheme } from "nativewind";
+import { useEffect, type ReactNode } from "react";
+import { useColorScheme, View } from "react-native";
+
+import type { ThemePreference } from "./palette";
+import { ThemeContext, themes } from "./theme-context";
+
+interface ThemeProviderProps {
+  preference: ThemePreference;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ preference, children }: ThemeProviderProps) {
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const theme = themes[preference === "system" ? systemScheme : preference];
+
+  // The keyboard, pickers and other system UI follow the native scheme.
+  useEffect(() => {
+    colorScheme.set(preference);
+  }, [preference]);
+
+  // The native root view shows behind screen transitions and the keyboard.
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />
+      <View className="flex-1 bg-background" style={theme.variables}>
+        {children}
+      </View>
+    </ThemeContext>
+  );
+}
