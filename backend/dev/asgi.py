@@ -1,0 +1,7 @@
+import os
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "dev.settings")
+
+from config.asgi import application
+
+__all__ = ["application"]

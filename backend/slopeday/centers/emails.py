@@ -1,0 +1,48 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from email.utils import formataddr
+
+from django.conf import settings
+from django.core.mail import EmailMultiAlternatives
+from django.template.loader import render_to_string
+
+from slopeday.centers.branding import choose_text_color, get_logo_url
+from slopeday.centers.models import Center
+
+
+@dataclass(frozen=True)
+class EmailButton:
+    label: str
+    url: str
+
+
+def send_center_email(
+    *,
+    center: Center,
+    recipient: str,
+    subject: str,
+    paragraphs: Sequence[str],
+    button: EmailButton | None = None,
+) -> None:
+    """Send a text and HTML e-mail in the center's branding. Raises OSError if sending fails."""
+    context = {
+        "center": center,
+        "logo_url": get_logo_url(center),
+        "brand_text_color": choose_text_color(center.brand_color),
+        "subject": subject,
+        "paragraphs": paragraphs,
+        "button": button,
+    }
+    email = EmailMultiAlternatives(
+        subject=_collapse_whitespace(subject),
+        body=render_to_string("emails/message.txt", context),
+        from_email=formataddr((_collapse_whitespace(center.name), settings.DEFAULT_FROM_EMAIL)),
+        to=[recipient],
+        reply_to=[center.email],
+    )
+    email.attach_alternative(render_to_string("emails/message.html", context), "text/html")
+    email.send()
+
+
+def _collapse_whitespace(header_value: str) -> str:
+    return " ".join(header_value.split())

@@ -1,0 +1,9 @@
+from dev.settings import *  # noqa: F403 (a settings module extends another by star import)
+from dev.settings import CACHES, CELERY_BROKER_TRANSPORT_OPTIONS, CHANNEL_LAYERS
+
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+
+# Keeps the tests' keys apart from those of a development server on the same Redis.
+CACHES["default"]["KEY_PREFIX"] = "test"
+CHANNEL_LAYERS["default"]["CONFIG"]["prefix"] = "test-asgi"
+CELERY_BROKER_TRANSPORT_OPTIONS["global_keyprefix"] = "test-celery:"
