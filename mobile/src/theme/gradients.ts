@@ -6,5 +6,4 @@ export interface GradientStops {
 export const gradients = {
   card: { colors: ["#b93c0b", "#d2460b", "#fb923c"], locations: [0, 0.55, 1] },
   button: { colors: ["#d2460b", "#b93c0b"] },
-  logo: { colors: ["#fb923c", "#c2410c"] },
 } as const satisfies Record<string, GradientStops>;

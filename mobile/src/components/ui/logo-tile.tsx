@@ -4,16 +4,15 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getContrastColor } from "@/theme/brand-color";
-import { gradients } from "@/theme/gradients";
-import { fixedColors } from "@/theme/palette";
 import { SurfaceTextColorContext } from "@/theme/text-color";
 
-import { Gradient } from "./gradient";
 import { Icon } from "./icon";
+
+const appIcon = require("../../../assets/icon.png") as number;
 
 interface LogoTileProps {
   logoUrl?: string | null;
-  /** Without it, the tile shows Slopeday's own mark. */
+  /** Without it, the tile shows the app icon. */
   brandColor?: string;
   size?: number;
 }
@@ -22,17 +21,17 @@ interface LogoTileProps {
 export function LogoTile({ logoUrl, brandColor, size = 48 }: LogoTileProps) {
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const isLogoLoaded = Boolean(logoUrl) && loadedUrl === logoUrl;
-  const backgroundColor = brandColor ?? fixedColors.solid;
+  const frame = { width: size, height: size, borderRadius: size * 0.28 };
 
+  if (!brandColor) return <Image aria-hidden source={appIcon} style={frame} />;
   return (
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden"
-      style={{ width: size, height: size, borderRadius: size * 0.28, backgroundColor }}
+      style={{ ...frame, backgroundColor: brandColor }}
     >
-      {!brandColor && <Gradient gradient={gradients.logo} direction="vertical" />}
       {!isLogoLoaded && (
-        <SurfaceTextColorContext value={getContrastColor(backgroundColor)}>
+        <SurfaceTextColorContext value={getContrastColor(brandColor)}>
           <Icon icon={MountainSnow} size={size * 0.56} />
         </SurfaceTextColorContext>
       )}
