@@ -1,0 +1,2 @@
+// Stands in for CSS imports: NativeWind computes no styles under Jest.
+export {};
