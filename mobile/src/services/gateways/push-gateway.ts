@@ -1,3 +1,4 @@
+/** `undetermined` means that the system prompt can still appear; on Android it appears twice. */
 export type PermissionStatus = "granted" | "denied" | "undetermined";
 
 export interface PushNotification {
@@ -15,7 +16,10 @@ export interface ScheduledReminder extends PushNotification {
 export interface PushGateway {
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Null when the build has no push credentials. Local notifications need no token. */
+  /**
+   * Null when the build has no push credentials; local notifications need none. On iOS the
+   * promise can stay pending while the phone is offline.
+   */
   getToken(): Promise<string | null>;
   /** Reports notifications that arrive in the foreground. Returns the unsubscribe function. */
   onReceive(listener: (notification: PushNotification) => void): () => void;
@@ -23,7 +27,10 @@ export interface PushGateway {
   onTap(listener: (notification: PushNotification) => void): () => void;
   /** Displays a system notification now. `onReceive` does not report it. */
   showNotification(notification: PushNotification): Promise<void>;
-  /** Replaces every pending reminder with the earliest 64 future ones of `reminders`. */
+  /**
+   * Replaces every pending reminder with the earliest 64 future ones of `reminders`. Without
+   * permission it schedules nothing, so call it again once permission is granted.
+   */
   scheduleReminders(reminders: ScheduledReminder[]): Promise<void>;
   /** Cancels pending reminders and removes delivered notifications. */
   clearAll(): Promise<void>;

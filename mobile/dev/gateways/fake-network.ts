@@ -1,0 +1,24 @@
+import type { NetworkGateway } from "@/services/gateways/network-gateway";
+
+import { createEmitter } from "./emitter";
+
+export interface FakeNetwork extends NetworkGateway {
+  isOnline(): boolean;
+  setOnline(isOnline: boolean): void;
+}
+
+export function createFakeNetwork(): FakeNetwork {
+  const changes = createEmitter<boolean>();
+  let isOnline = true;
+  return {
+    subscribe(listener) {
+      listener(isOnline);
+      return changes.subscribe(listener);
+    },
+    isOnline: () => isOnline,
+    setOnline(value) {
+      isOnline = value;
+      changes.emit(value);
+    },
+  };
+}
