@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from slopeday.billing import views
+
+urlpatterns = [
+    path("punchcards", views.PunchCardListView.as_view()),
+    path("punchcards/<int:id>", views.PunchCardDetailView.as_view()),
+    path("punchcards/<int:id>/transactions", views.CreditTransactionListView.as_view()),
+    path("invoices", views.InvoiceListView.as_view()),
+    path("invoices/<int:id>", views.InvoiceDetailView.as_view()),
+]

@@ -1,5 +1,8 @@
-from slopeday.billing.models.invoice import Invoice, InvoiceLine, InvoiceStatus
+from slopeday.billing.models.invoice import CreditNote, Invoice, InvoiceLine, InvoiceStatus
+from slopeday.billing.models.invoice_counter import InvoiceCounter
+from slopeday.billing.models.payment import Payment, PaymentMethod
 from slopeday.billing.models.punch_card import (
+    CHARGE_ORDER,
     CreditTransaction,
     CreditTransactionKind,
     PunchCard,
@@ -7,11 +10,16 @@ from slopeday.billing.models.punch_card import (
 )
 
 __all__ = [
+    "CHARGE_ORDER",
+    "CreditNote",
     "CreditTransaction",
     "CreditTransactionKind",
     "Invoice",
+    "InvoiceCounter",
     "InvoiceLine",
     "InvoiceStatus",
+    "Payment",
+    "PaymentMethod",
     "PunchCard",
     "PunchCardState",
 ]

@@ -1,10 +1,13 @@
-from datetime import date
+from datetime import date, timedelta
 
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
 
 from slopeday.accounts.models import Student
+
+CHARGE_ORDER = (F("expires_on").asc(nulls_last=True), "pk")
+EXPIRY_WARNING_PERIOD = timedelta(days=14)
 
 
 class PunchCardState(models.TextChoices):
@@ -40,6 +43,13 @@ class PunchCard(models.Model):
             return PunchCardState.EXPIRED
         return PunchCardState.ACTIVE if self.credits_left else PunchCardState.EMPTY
 
+    def is_expiring_soon(self, local_date: date) -> bool:
+        return (
+            self.get_state(local_date) == PunchCardState.ACTIVE
+            and self.expires_on is not None
+            and self.expires_on - local_date <= EXPIRY_WARNING_PERIOD
+        )
+
 
 class CreditTransactionKind(models.TextChoices):
     CHARGE = "charge"
@@ -52,8 +62,14 @@ class CreditTransaction(models.Model):
     kind = models.CharField(max_length=10, choices=CreditTransactionKind)
     # Positive for a charge, negative for a refund.
     used_delta = models.SmallIntegerField()
+    # Returned credits that exceed `used` increase the card's `total`.
+    total_delta = models.PositiveSmallIntegerField(default=0)
     description = models.CharField(max_length=200)
     created_at = models.DateTimeField(default=timezone.now)
 
     def __str__(self) -> str:
         return self.description
+
+    @property
+    def credits_delta(self) -> int:
+        return self.total_delta - self.used_delta
