@@ -1,10 +1,30 @@
 import os
 
 from celery import Celery
+from celery.schedules import crontab
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 app = Celery("slopeday")
 app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
-app.conf.beat_schedule = {}
+app.autodiscover_tasks(["slopeday.bookings.reminders"])
+# `expires` discards the runs that pile up while no worker is running.
+app.conf.beat_schedule = {
+    "send-queued-emails": {"task": "slopeday.centers.tasks.send_queued_emails", "schedule": 60},
+    "prune-sign-in-data": {"task": "slopeday.oauth.tasks.prune_sign_in_data", "schedule": 3600},
+    "dispatch-notifications": {
+        "task": "slopeday.notifications.tasks.dispatch_notifications",
+        "schedule": 15,
+        "options": {"expires": 60},
+    },
+    "send-due-reminders": {
+        "task": "slopeday.bookings.reminders.tasks.send_due_reminders",
+        "schedule": 15,
+        "options": {"expires": 60},
+    },
+    "prune-notifications": {
+        "task": "slopeday.notifications.tasks.prune_notifications",
+        "schedule": crontab(hour=2, minute=30),
+    },
+}

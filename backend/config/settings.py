@@ -7,6 +7,7 @@ from urllib.parse import urlsplit
 
 import django_stubs_ext
 import environ
+import fontpkg_dm_sans
 
 from config.office import UNFOLD as UNFOLD
 from config.openapi import SPECTACULAR_SETTINGS as SPECTACULAR_SETTINGS
@@ -142,6 +143,8 @@ CELERY_BROKER_TRANSPORT_OPTIONS: dict[str, Any] = {
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TASK_IGNORE_RESULT = True
+# A slow mail server and a slow push relay each occupy one process; reminders use the others.
+CELERY_WORKER_CONCURRENCY = 4
 
 # Sign-in
 
@@ -187,6 +190,7 @@ REST_FRAMEWORK: dict[str, Any] = {
 
 STATIC_URL = "/static/"
 STATIC_ROOT: Path | None = BASE_DIR / "var" / "static"
+STATICFILES_DIRS = [("fonts", fontpkg_dm_sans.ROOT / "files")]
 MEDIA_ROOT = Path(env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media")))
 STORAGES = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
@@ -198,6 +202,10 @@ STORAGES = {
 vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM")
+
+# Push relay (optional)
+
+PUSH_RELAY_URL: str = env.str("PUSH_RELAY_URL", default="")
 
 LOGGING: dict[str, Any] = {
     "version": 1,

@@ -4,6 +4,7 @@ urlpatterns = [
     path("", include("slopeday.centers.urls")),
     path("", include("slopeday.accounts.urls")),
     path("", include("slopeday.bookings.urls")),
+    path("", include("slopeday.bookings.reminders.urls")),
     path("", include("slopeday.billing.urls")),
     path("", include("slopeday.rentals.urls")),
     path("", include("slopeday.messaging.urls")),

@@ -1,4 +1,9 @@
 from django.db import models
+from django.utils import timezone
+
+from slopeday.accounts.models import Account, Student
+
+MAX_TITLE_LENGTH = 200
 
 
 class NotificationCategory(models.TextChoices):
@@ -21,3 +26,64 @@ class NotificationKind(models.TextChoices):
     INVOICE_OVERDUE = "invoice_overdue"
     PAYMENT_RECEIVED = "payment_received"
     MESSAGE_RECEIVED = "message_received"
+
+
+class Notification(models.Model):
+    """An inbox entry."""
+
+    account = models.ForeignKey(
+        Account, models.CASCADE, related_name="notifications", db_index=False
+    )
+    # A constraint would lock the student's row on insert, out of the documented lock order.
+    student = models.ForeignKey(
+        Student,
+        models.CASCADE,
+        null=True,
+        blank=True,
+        related_name="notifications",
+        db_constraint=False,
+    )
+    kind = models.CharField(max_length=30, choices=NotificationKind)
+    title = models.CharField(max_length=MAX_TITLE_LENGTH)
+    body = models.TextField()
+    # The booking, lesson request, waitlist entry or invoice, depending on `kind`.
+    target_id = models.BigIntegerField(null=True, blank=True)
+    key = models.CharField(max_length=100, null=True, blank=True)  # noqa: DJ001 (NULL is never a duplicate)
+    created_at = models.DateTimeField(default=timezone.now)
+    read_at = models.DateTimeField(null=True, blank=True)
+    is_dispatched = models.BooleanField(default=False)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["account", "key"], name="unique_notification_key")
+        ]
+        indexes = [
+            models.Index(fields=["account", "created_at"]),
+            models.Index(fields=["is_dispatched", "created_at"]),
+        ]
+
+    def __str__(self) -> str:
+        return self.title
+
+
+class DeliveryChannel(models.TextChoices):
+    EMAIL = "email"
+    RELAY = "relay"
+
+
+class Delivery(models.Model):
+    """An e-mail or a relay request that has yet to succeed."""
+
+    notification = models.ForeignKey(Notification, models.CASCADE, related_name="deliveries")
+    channel = models.CharField(max_length=10, choices=DeliveryChannel)
+    # No foreign key, so that a sign-out cannot conflict with a concurrent dispatch.
+    device_session_id = models.UUIDField(null=True, blank=True)
+    due_at = models.DateTimeField()
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+
+    class Meta:
+        indexes = [models.Index(fields=["channel", "due_at"])]
+        verbose_name_plural = "deliveries"
+
+    def __str__(self) -> str:
+        return f"Delivery of notification {self.notification_id} by {self.channel}"
