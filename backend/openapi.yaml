@@ -3,6 +3,77 @@ info:
   title: Slopeday API
   version: 1.0.0
 paths:
+  /attachments:
+    post:
+      operationId: createAttachment
+      tags:
+      - attachments
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AttachmentInput'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attachments/{id}:
+    get:
+      operationId: getAttachment
+      description: The photo or video. A `Range` header with one byte range gets a
+        206.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - attachments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            video/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            video/*:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /centers:
     get:
       operationId: listCenters
@@ -54,6 +125,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /invoices:
+    get:
+      operationId: listInvoices
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 500
+          minLength: 1
+        description: The `next` value of the previous page.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 50
+      tags:
+      - invoices
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoicePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/{id}:
+    get:
+      operationId: getInvoice
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - invoices
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invoice'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: getMe
@@ -67,6 +200,410 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/push-token:
+    put:
+      operationId: setPushToken
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenInput'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages:
+    get:
+      operationId: listMessages
+      description: The account's thread, newest message first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 500
+          minLength: 1
+        description: The `next` value of the previous page.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 50
+      tags:
+      - messages
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/read:
+    post:
+      operationId: markMessagesRead
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageReadInput'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadMessages'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/unread:
+    get:
+      operationId: getUnreadMessages
+      tags:
+      - messages
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadMessages'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 500
+          minLength: 1
+        description: The `next` value of the previous page.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 50
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read-all:
+    post:
+      operationId: markAllNotificationsRead
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadNotificationCount
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadNotificationCount'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notify-prefs:
+    get:
+      operationId: getNotifyPrefs
+      tags:
+      - notify-prefs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotifyPrefs'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: updateNotifyPrefs
+      tags:
+      - notify-prefs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotifyPrefs'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotifyPrefs'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /oauth/revoke:
+    post:
+      operationId: revokeToken
+      tags:
+      - oauth
+      requestBody:
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              $ref: '#/components/schemas/RevocationInput'
+        required: true
+      responses:
+        '200':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OAuthError'
+          description: ''
+  /oauth/token:
+    post:
+      operationId: issueTokens
+      tags:
+      - oauth
+      requestBody:
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              $ref: '#/components/schemas/TokenInput'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OAuthError'
+          description: ''
+  /punchcards:
+    get:
+      operationId: listPunchCards
+      parameters:
+      - in: query
+        name: studentId
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - punchcards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PunchCard'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /punchcards/{id}:
+    get:
+      operationId: getPunchCard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - punchcards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PunchCard'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /punchcards/{id}/transactions:
+    get:
+      operationId: listCreditTransactions
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 500
+          minLength: 1
+        description: The `next` value of the previous page.
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 50
+      tags:
+      - punchcards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreditTransactionPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reminders:
+    get:
+      operationId: listReminders
+      tags:
+      - reminders
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderList'
           description: ''
         default:
           description: An error
@@ -104,6 +641,46 @@ components:
       enum:
       - active
       - inactive
+      type: string
+    Attachment:
+      type: object
+      properties:
+        url:
+          type: string
+          pattern: ^/attachments/[0-9]+$
+        kind:
+          $ref: '#/components/schemas/AttachmentKind'
+        contentType:
+          type: string
+        fileName:
+          type: string
+        width:
+          type: integer
+          nullable: true
+          description: Null for a video.
+        height:
+          type: integer
+          nullable: true
+          description: Null for a video.
+      required:
+      - contentType
+      - fileName
+      - height
+      - kind
+      - url
+      - width
+    AttachmentInput:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    AttachmentKind:
+      enum:
+      - photo
+      - video
       type: string
     Center:
       type: object
@@ -161,6 +738,72 @@ components:
       - timezone
       - town
       - utcOffsetMinutes
+    ClientId:
+      enum:
+      - slopeday-mobile
+      type: string
+    CreditNote:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        number:
+          type: string
+        issuedOn:
+          type: string
+          format: date
+        reason:
+          type: string
+        amountCents:
+          type: integer
+      required:
+      - amountCents
+      - id
+      - issuedOn
+      - number
+      - reason
+    CreditTransaction:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        kind:
+          $ref: '#/components/schemas/CreditTransactionKind'
+        creditsDelta:
+          type: integer
+          description: 'The change in credits left: negative for a charge.'
+        description:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - creditsDelta
+      - description
+      - id
+      - kind
+    CreditTransactionKind:
+      enum:
+      - charge
+      - refund
+      - adjustment
+      type: string
+    CreditTransactionPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CreditTransaction'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Error:
       type: object
       properties:
@@ -203,6 +846,129 @@ components:
       - chat
       - wallet
       type: string
+    GrantType:
+      enum:
+      - authorization_code
+      - refresh_token
+      type: string
+    Invoice:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        accountId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        number:
+          type: string
+        issuedOn:
+          type: string
+          format: date
+        dueOn:
+          type: string
+          format: date
+        status:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceStatus'
+          readOnly: true
+        currency:
+          type: string
+        currencyExponent:
+          type: integer
+          readOnly: true
+        amountCents:
+          type: integer
+        creditedCents:
+          type: integer
+        paidCents:
+          type: integer
+          description: Payments minus refunds.
+        dueCents:
+          type: integer
+        refundDueCents:
+          type: integer
+        pdfUrl:
+          type: string
+          readOnly: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceLine'
+        creditNotes:
+          type: array
+          items:
+            $ref: '#/components/schemas/CreditNote'
+        payments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payment'
+        paymentDetails:
+          allOf:
+          - $ref: '#/components/schemas/PaymentDetails'
+          nullable: true
+          readOnly: true
+      required:
+      - accountId
+      - amountCents
+      - creditNotes
+      - creditedCents
+      - currency
+      - currencyExponent
+      - dueCents
+      - dueOn
+      - id
+      - issuedOn
+      - lines
+      - number
+      - paidCents
+      - paymentDetails
+      - payments
+      - pdfUrl
+      - refundDueCents
+      - status
+    InvoiceLine:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        text:
+          type: string
+        detail:
+          type: string
+        amountCents:
+          type: integer
+        creditNoteId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+      required:
+      - amountCents
+      - creditNoteId
+      - detail
+      - id
+      - text
+    InvoicePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    InvoiceStatus:
+      enum:
+      - Open
+      - Paid
+      - Overdue
+      - Cancelled
+      type: string
     Level:
       type: object
       properties:
@@ -236,6 +1002,347 @@ components:
       - center
       - levels
       - students
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        accountId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        clientId:
+          type: string
+          nullable: true
+        sequence:
+          type: integer
+          description: The position in the thread, counted from 1.
+        fromStaff:
+          type: boolean
+        senderName:
+          type: string
+          description: The first name of the staff member, else empty.
+        text:
+          type: string
+        attachmentUrl:
+          type: string
+          pattern: ^/attachments/[0-9]+$
+          nullable: true
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+        sentAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - accountId
+      - attachment
+      - attachmentUrl
+      - clientId
+      - fromStaff
+      - id
+      - readAt
+      - senderName
+      - sentAt
+      - sequence
+      - text
+    MessagePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    MessageReadInput:
+      type: object
+      properties:
+        upToSequence:
+          type: integer
+          minimum: 1
+          description: The newest message that the user has seen.
+      required:
+      - upToSequence
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        accountId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        category:
+          allOf:
+          - $ref: '#/components/schemas/NotificationCategory'
+          readOnly: true
+        title:
+          type: string
+        body:
+          type: string
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+        targetId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+          description: The booking, request, waitlist entry or invoice, depending
+            on `kind`.
+        createdAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - accountId
+      - body
+      - category
+      - createdAt
+      - id
+      - kind
+      - readAt
+      - studentId
+      - targetId
+      - title
+    NotificationCategory:
+      enum:
+      - lessons
+      - bookings
+      - payments
+      - messages
+      type: string
+    NotificationKind:
+      enum:
+      - reminder
+      - evaluation_recorded
+      - booking_created
+      - booking_changed
+      - booking_cancelled
+      - request_accepted
+      - request_declined
+      - waitlist_offered
+      - invoice_issued
+      - invoice_overdue
+      - payment_received
+      - message_received
+      type: string
+    NotificationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    NotifyPrefs:
+      type: object
+      properties:
+        lessons:
+          type: boolean
+        bookings:
+          type: boolean
+        payments:
+          type: boolean
+        messages:
+          type: boolean
+      required:
+      - bookings
+      - lessons
+      - messages
+      - payments
+    OAuthError:
+      type: object
+      properties:
+        error:
+          type: string
+          description: An RFC 6749 error code, or `inactive`.
+        error_description:
+          type: string
+      required:
+      - error
+      - error_description
+    Payment:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        invoiceId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        isRefund:
+          type: boolean
+        paidOn:
+          type: string
+          format: date
+        amountCents:
+          type: integer
+        method:
+          type: string
+      required:
+      - amountCents
+      - id
+      - invoiceId
+      - isRefund
+      - method
+      - paidOn
+    PaymentDetails:
+      type: object
+      properties:
+        recipient:
+          type: string
+        iban:
+          type: string
+          description: In groups of four. Empty if the center has none.
+        reference:
+          type: string
+        instructions:
+          type: string
+      required:
+      - iban
+      - instructions
+      - recipient
+      - reference
+    PunchCard:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        name:
+          type: string
+        total:
+          type: integer
+        used:
+          type: integer
+        creditsLeft:
+          type: integer
+        expiresOn:
+          type: string
+          format: date
+          nullable: true
+        expiresSoon:
+          type: boolean
+          readOnly: true
+        state:
+          allOf:
+          - $ref: '#/components/schemas/PunchCardState'
+          readOnly: true
+      required:
+      - creditsLeft
+      - expiresOn
+      - expiresSoon
+      - id
+      - name
+      - state
+      - studentId
+      - total
+      - used
+    PunchCardState:
+      enum:
+      - Active
+      - Empty
+      - Expired
+      type: string
+    PushTokenInput:
+      type: object
+      properties:
+        pushToken:
+          type: string
+          nullable: true
+          description: Null removes the token.
+          maxLength: 512
+      required:
+      - pushToken
+    Reminder:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        bookingId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        studentName:
+          type: string
+        lessonTitle:
+          type: string
+        lessonStart:
+          type: string
+          format: date-time
+        dueAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+      required:
+      - body
+      - bookingId
+      - dueAt
+      - id
+      - lessonStart
+      - lessonTitle
+      - studentId
+      - studentName
+      - title
+    ReminderList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reminder'
+          description: The earliest 64; empty if `isRelayed`.
+        checkedAt:
+          type: string
+          format: date-time
+        isRelayed:
+          type: boolean
+          description: The push relay displays this device's notifications.
+      required:
+      - checkedAt
+      - isRelayed
+      - results
+    RevocationInput:
+      type: object
+      properties:
+        token:
+          type: string
+        client_id:
+          type: string
+      required:
+      - token
     Student:
       type: object
       properties:
@@ -264,6 +1371,54 @@ components:
       - isSelf
       - levelCode
       - levelName
+    TokenInput:
+      type: object
+      properties:
+        grant_type:
+          $ref: '#/components/schemas/GrantType'
+        client_id:
+          $ref: '#/components/schemas/ClientId'
+        code:
+          type: string
+        redirect_uri:
+          type: string
+        code_verifier:
+          type: string
+        refresh_token:
+          type: string
+      required:
+      - client_id
+      - grant_type
+    TokenPair:
+      type: object
+      properties:
+        access_token:
+          type: string
+        refresh_token:
+          type: string
+        token_type:
+          type: string
+        expires_in:
+          type: integer
+      required:
+      - access_token
+      - expires_in
+      - refresh_token
+      - token_type
+    UnreadMessages:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
+    UnreadNotificationCount:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
   securitySchemes:
     accessToken:
       type: http
