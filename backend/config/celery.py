@@ -23,6 +23,10 @@ app.conf.beat_schedule = {
         "schedule": 15,
         "options": {"expires": 60},
     },
+    "delete-unused-attachments": {
+        "task": "slopeday.messaging.tasks.delete_unused_attachments",
+        "schedule": 3600,
+    },
     "prune-notifications": {
         "task": "slopeday.notifications.tasks.prune_notifications",
         "schedule": crontab(hour=2, minute=30),

@@ -6,6 +6,7 @@ SPECTACULAR_SETTINGS = {
     "SERVE_INCLUDE_SCHEMA": False,
     "POSTPROCESSING_HOOKS": [
         "slopeday.common.schema.add_error_responses",
+        "slopeday.messaging.chat.schema.add_socket_events",
         "drf_spectacular.hooks.postprocess_schema_enums",
     ],
     "PATH_CONVERTER_OVERRIDES": {"int": {"type": "string", "pattern": "^[0-9]{1,18}$"}},
@@ -13,6 +14,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "AccountStatus": "slopeday.accounts.models.AccountStatus",
+        "AttachmentKind": "slopeday.messaging.models.AttachmentKind",
         "BookingState": "slopeday.bookings.models.BookingState",
         "CancelledBy": "slopeday.bookings.models.CancelledBy",
         "CreditTransactionKind": "slopeday.billing.models.CreditTransactionKind",

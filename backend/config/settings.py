@@ -182,7 +182,11 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "slopeday.common.negotiation.JSONContentNegotiation",
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
-    "DEFAULT_THROTTLE_RATES": {"user": env.str("ACCOUNT_RATE_LIMIT", default="600/min")},
+    "DEFAULT_THROTTLE_RATES": {
+        "user": env.str("ACCOUNT_RATE_LIMIT", default="600/min"),
+        "chat": env.str("CHAT_RATE_LIMIT", default="120/min"),
+        "upload": env.str("UPLOAD_RATE_LIMIT", default="100/hour"),
+    },
     "EXCEPTION_HANDLER": "slopeday.common.exception_handler.handle_exception",
 }
 

@@ -37,6 +37,17 @@ class CenterDateTimeField(serializers.DateTimeField):
         return value.astimezone(self.zone).isoformat(timespec="seconds")
 
 
+class ConstantField(serializers.ChoiceField):
+    """A field with one value, such as the `type` of a socket event."""
+
+    def __init__(self, value: str) -> None:
+        super().__init__(choices=[value])
+        self.constant = value
+
+    def get_attribute(self, instance: object) -> str:
+        return self.constant
+
+
 class ErrorSerializer(serializers.Serializer[Any]):
     code = serializers.ChoiceField(ErrorCode.choices)
     detail = serializers.CharField()

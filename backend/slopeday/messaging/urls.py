@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from slopeday.messaging import views
+
+urlpatterns = [
+    path("messages", views.MessageListView.as_view()),
+    path("messages/unread", views.UnreadMessagesView.as_view()),
+    path("messages/read", views.MessageReadView.as_view()),
+    path("attachments", views.AttachmentUploadView.as_view()),
+    path("attachments/<int:id>", views.AttachmentDownloadView.as_view()),
+]

@@ -1,0 +1,33 @@
+from django.db.models import QuerySet
+from django.utils.text import Truncator
+
+from slopeday.accounts.models import Account
+from slopeday.centers.models import Center
+from slopeday.messaging.models import Message, Thread
+
+PREVIEW_LENGTH = 140
+
+
+def list_messages(*, account: Account) -> QuerySet[Message]:
+    return account.messages.select_related("attachment")
+
+
+def list_unread_messages(*, account: Account, from_staff: bool) -> QuerySet[Message]:
+    return account.messages.filter(from_staff=from_staff, read_at=None)
+
+
+def list_threads(*, center: Center) -> QuerySet[Thread]:
+    """Return the threads that staff have not read, then the others, each newest first."""
+    return center.threads.select_related("account", "last_message__attachment")
+
+
+def get_unread_count(*, account: Account) -> int:
+    thread = Thread.objects.filter(account=account).first()
+    return thread.account_unread_count if thread else 0
+
+
+def get_message_preview(message: Message) -> str:
+    """Return the start of the text on one line, or "Photo" or "Video" if there is no text."""
+    if message.attachment and not message.text:
+        return message.attachment.get_kind_display()
+    return Truncator(" ".join(message.text.split())).chars(PREVIEW_LENGTH)[:PREVIEW_LENGTH]
