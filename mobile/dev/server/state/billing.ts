@@ -1,0 +1,5 @@
+export type BillingState = Record<string, never>;
+
+export function createBillingState(): BillingState {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type BookingState = Record<string, never>;
+
+export function createBookingState(): BookingState {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type MessagingState = Record<string, never>;
+
+export function createMessagingState(): MessagingState {
+  return {};
+}

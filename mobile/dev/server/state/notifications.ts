@@ -1,0 +1,5 @@
+export type NotificationsState = Record<string, never>;
+
+export function createNotificationsState(): NotificationsState {
+  return {};
+}

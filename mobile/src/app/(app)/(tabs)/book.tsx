@@ -1,0 +1,3 @@
+export default function BookRoute(): null {
+  return null;
+}

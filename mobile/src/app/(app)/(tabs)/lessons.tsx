@@ -1,0 +1,3 @@
+export default function LessonsRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function MoreRoute(): null {
+  return null;
+}

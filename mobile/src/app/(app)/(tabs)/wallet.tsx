@@ -1,0 +1,3 @@
+export default function WalletRoute(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { CenterPicker as default } from "@/components/auth/center-picker";

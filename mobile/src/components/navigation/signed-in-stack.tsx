@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+
+import { MessagingEffects } from "@/components/messages/messaging-effects";
+import { NotificationEffects } from "@/components/notifications/notification-effects";
+import { QueryState } from "@/components/query/query-state";
+import { Button } from "@/components/ui/button";
+import { ListSkeleton } from "@/components/ui/list-skeleton";
+import { useOfflinePrefetch } from "@/hooks/prefetch/use-offline-prefetch";
+import { MeContext, useMeQuery } from "@/hooks/use-me";
+import { useServices } from "@/hooks/use-services";
+
+import { AppStack } from "./app-stack";
+import { CenteredScreen } from "./centered-screen";
+import { renderGuardedRoute } from "./route-guard";
+
+export function SignedInStack(): ReactElement {
+  const { session } = useServices();
+  const meQuery = useMeQuery();
+  useOfflinePrefetch(meQuery.data, meQuery.dataUpdatedAt);
+
+  // Sign-in caches /me, so it is missing only after the stored cache was dropped.
+  if (!meQuery.data) {
+    return (
+      <CenteredScreen>
+        <QueryState query={meQuery} skeleton={<ListSkeleton hasHero rowCount={4} />}>
+          {() => null}
+        </QueryState>
+        {meQuery.isError && (
+          <Button variant="plain" label="Sign out" onPress={() => void session.signOut()} />
+        )}
+      </CenteredScreen>
+    );
+  }
+  return (
+    <MeContext value={meQuery.data}>
+      <AppStack screenLayout={renderGuardedRoute} />
+      <MessagingEffects />
+      <NotificationEffects />
+    </MeContext>
+  );
+}

@@ -1,0 +1,60 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import MountainSnow from "lucide-react-native/icons/mountain-snow";
+import Wallet from "lucide-react-native/icons/wallet";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+import { useTabBarLayout } from "@/components/ui/use-tab-bar-layout";
+import { useUnreadMessageCount } from "@/hooks/use-unread-message-count";
+import type { TabName } from "@/services/features";
+import { TAB_BAR_HEIGHT } from "@/theme/layout";
+import { useTheme } from "@/theme/theme-context";
+
+import { type TabAppearance, TabButton } from "./tab-button";
+
+const TABS: Record<string, TabAppearance> = {
+  lessons: { label: "Lessons", icon: MountainSnow },
+  book: { label: "Book", icon: CalendarPlus },
+  wallet: { label: "Wallet & Billing", shortLabel: "Wallet", icon: Wallet },
+  messages: { label: "Messages", icon: MessageCircle },
+  more: { label: "More", icon: Ellipsis },
+} satisfies Record<TabName, TabAppearance>;
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
+  const { shadows } = useTheme();
+  const { bottomOffset } = useTabBarLayout();
+  const unreadMessageCount = useUnreadMessageCount();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isKeyboardVisible) {
+    return null;
+  }
+  return (
+    <View
+      role="tablist"
+      className="absolute inset-x-3.5 flex-row rounded-tab-bar border border-border bg-card px-2"
+      style={[shadows.floating, { bottom: bottomOffset, height: TAB_BAR_HEIGHT }]}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const tab = TABS[name];
+        return (
+          tab && (
+            <TabButton
+              key={key}
+              {...tab}
+              selected={index === state.index}
+              unreadCount={name === "messages" ? unreadMessageCount : 0}
+              onPress={() => {
+                navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
+            />
+          )
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { OfflineState } from "@/components/ui/offline-state";
+import { hasErrorCode } from "@/services/api/api-error";
+import { getErrorMessage } from "@/services/api/error-message";
+
+export interface QueryResult<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+interface QueryStateProps<Data> {
+  query: QueryResult<Data>;
+  skeleton: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the query's data, also from the cache after a failed read, or else why it has none. */
+export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactNode {
+  const { data, error } = query;
+  const refetch = (): void => void query.refetch();
+
+  if (hasErrorCode(error, "not_found")) {
+    return <EmptyState illustration="signpost" {...getErrorMessage(error)} />;
+  }
+  if (data !== undefined) {
+    return children(data);
+  }
+  if (hasErrorCode(error, "network_error", "timeout")) {
+    return <OfflineState onRetry={refetch} />;
+  }
+  if (error) {
+    return <ErrorState message={getErrorMessage(error).message} onRetry={refetch} />;
+  }
+  return skeleton;
+}

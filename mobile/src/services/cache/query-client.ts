@@ -1,0 +1,43 @@
+import { QueryClient } from "@tanstack/react-query";
+
+import { isServerUnavailable } from "../api/api-error";
+import { type QueryRoot, TRANSIENT_QUERY_ROOTS } from "./query-roots";
+
+const STALE_TIME_MS = 30_000;
+const TRANSIENT_GC_TIME_MS = 5 * 60_000;
+export const FAILED_READ_RETRY_MS = 10_000;
+
+/** True when a query shows cached data because its last read got no answer. */
+export function isServingFallback(state: { data: unknown; error: unknown }): boolean {
+  return state.data !== undefined && isServerUnavailable(state.error);
+}
+
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        gcTime: Infinity,
+        // An offline read fails at once instead of pausing, so every failure has one state.
+        networkMode: "always",
+        retry: false,
+        refetchOnReconnect: "always",
+        refetchOnWindowFocus: "always",
+        refetchInterval: ({ state }) => isServingFallback(state) && FAILED_READ_RETRY_MS,
+      },
+      // The default pauses an offline mutation and sends it on reconnect, unasked.
+      mutations: { networkMode: "always" },
+    },
+  });
+  for (const root of TRANSIENT_QUERY_ROOTS) {
+    queryClient.setQueryDefaults([root], { gcTime: TRANSIENT_GC_TIME_MS });
+  }
+  return queryClient;
+}
+
+/** Marks every query under `roots` stale, and resolves when the mounted ones have refetched. */
+export function invalidateRoots(queryClient: QueryClient, ...roots: QueryRoot[]): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => roots.some((root) => root === queryKey[0]),
+  });
+}

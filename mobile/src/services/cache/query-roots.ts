@@ -1,0 +1,28 @@
+/** The first element of every query key. A student id follows it where the data has one. */
+export const queryRoots = {
+  me: "me",
+  centers: "centers",
+  slots: "slots",
+  quotes: "quotes",
+  bookings: "bookings",
+  requests: "requests",
+  waitlist: "waitlist",
+  progress: "progress",
+  punchCards: "punchcards",
+  invoices: "invoices",
+  rentalCards: "rental-cards",
+  messages: "messages",
+  notifications: "notifications",
+  reminders: "reminders",
+  notifyPrefs: "notify-prefs",
+  deletionRequest: "deletion-request",
+} as const;
+
+export type QueryRoot = (typeof queryRoots)[keyof typeof queryRoots];
+
+/** Searches are never stored, and leave memory soon after their screen closes. */
+export const TRANSIENT_QUERY_ROOTS: QueryRoot[] = [
+  queryRoots.centers,
+  queryRoots.slots,
+  queryRoots.quotes,
+];

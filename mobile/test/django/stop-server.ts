@@ -1,0 +1,3 @@
+export default function stopServer() {
+  process.kill(Number(process.env.TEST_SERVER_PID));
+}

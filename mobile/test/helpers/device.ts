@@ -1,0 +1,29 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState, type AppStateStatus } from "react-native";
+
+import { createEmitter } from "../../dev/gateways/emitter";
+
+let appStateChanges = createEmitter<AppStateStatus>();
+
+/** Resets the device state that lives in modules, outside the gateways. */
+export async function resetDevice() {
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  appStateChanges = createEmitter();
+  AppState.currentState = "active";
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((_type, listener) => ({ remove: appStateChanges.subscribe(listener) }));
+}
+
+export function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  appStateChanges.emit(state);
+}
+
+/** Every key and value in AsyncStorage. */
+export async function readStorage() {
+  return Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
