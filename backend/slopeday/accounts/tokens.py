@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
+from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token, UntypedToken
@@ -11,6 +12,7 @@ from slopeday.accounts.models import Account, AccountStatus, DeviceSession
 from slopeday.common.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from slopeday.common.transactions import run_in_transaction
 
+ACCOUNT_CLAIM = "sub"
 SESSION_CLAIM = "sid"
 GENERATION_CLAIM = "generation"
 
@@ -40,6 +42,7 @@ def create_device_session(*, account: Account) -> DeviceSession:
 
 def issue_tokens(*, device_session: DeviceSession) -> TokenPair:
     refresh_token = RefreshToken()
+    refresh_token[ACCOUNT_CLAIM] = str(device_session.account_id)
     refresh_token[SESSION_CLAIM] = str(device_session.pk)
     refresh_token[GENERATION_CLAIM] = device_session.refresh_generation
     return TokenPair(
@@ -53,16 +56,11 @@ def issue_tokens(*, device_session: DeviceSession) -> TokenPair:
 def rotate_tokens(*, refresh_token: str) -> TokenPair:
     """Exchange a refresh token. It stays valid until its successor is used, as replies get lost."""
     token = _decode_token(RefreshToken, refresh_token)
-    device_session = (
-        DeviceSession.objects.select_for_update().filter(pk=token[SESSION_CLAIM]).first()
-    )
-    if device_session is None:
-        raise UnauthorizedError(ErrorCode.NOT_AUTHENTICATED, "The token has been revoked.")
-    require_active_account(device_session.account)
+    device_session = _get_device_session(token, DeviceSession.objects.select_for_update())
 
     next_generation = token[GENERATION_CLAIM] + 1
     if next_generation < device_session.refresh_generation:
-        raise UnauthorizedError(ErrorCode.NOT_AUTHENTICATED, "The token has been superseded.")
+        raise UnauthorizedError(ErrorCode.NOT_AUTHENTICATED, "The token is superseded.")
     device_session.refresh_generation = next_generation
     device_session.expires_at = timezone.now() + RefreshToken.lifetime
     device_session.save(update_fields=["refresh_generation", "expires_at"])
@@ -71,15 +69,9 @@ def rotate_tokens(*, refresh_token: str) -> TokenPair:
 
 def authenticate_access_token(access_token: str) -> AccessGrant:
     token = _decode_token(AccessToken, access_token)
-    try:
-        device_session = DeviceSession.objects.select_related("account__center").get(
-            pk=token[SESSION_CLAIM]
-        )
-    except DeviceSession.DoesNotExist as error:
-        raise UnauthorizedError(
-            ErrorCode.NOT_AUTHENTICATED, "The token has been revoked."
-        ) from error
-    require_active_account(device_session.account)
+    device_session = _get_device_session(
+        token, DeviceSession.objects.select_related("account__center")
+    )
     return AccessGrant(device_session, expires_at=datetime.fromtimestamp(token["exp"], UTC))
 
 
@@ -91,6 +83,18 @@ def get_device_session_id(encoded_token: str) -> str:
 def require_active_account(account: Account) -> None:
     if account.status != AccountStatus.ACTIVE:
         raise ForbiddenError(ErrorCode.INACTIVE, f"Account {account.pk} is inactive.")
+
+
+def _get_device_session(token: Token, device_sessions: QuerySet[DeviceSession]) -> DeviceSession:
+    try:
+        device_session = device_sessions.get(pk=token[SESSION_CLAIM])
+    except DeviceSession.DoesNotExist as error:
+        # Deactivation revokes every session, and the app erases its data only on `inactive`.
+        if account := Account.objects.filter(pk=token[ACCOUNT_CLAIM]).first():
+            require_active_account(account)
+        raise UnauthorizedError(ErrorCode.NOT_AUTHENTICATED, "The token is revoked.") from error
+    require_active_account(device_session.account)
+    return device_session
 
 
 def _decode_token(token_class: type[Token], encoded_token: str) -> Token:

@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
-from django.utils.timezone import localdate
+from django.utils.timezone import localdate, now
 
 from slopeday.centers.validators import (
     validate_currency,
@@ -88,3 +88,19 @@ class Level(models.Model):
 
     def __str__(self) -> str:
         return self.name
+
+
+class QueuedEmail(models.Model):
+    """An e-mail that outlasts an outage of the mail server. It is deleted once it is sent."""
+
+    center = models.ForeignKey(Center, models.CASCADE, related_name="queued_emails")
+    recipient = models.EmailField()
+    subject = models.CharField(max_length=200)
+    paragraphs = models.JSONField()
+    button_label = models.CharField(max_length=50, blank=True)
+    button_url = models.CharField(max_length=500, blank=True)
+    created_at = models.DateTimeField(default=now)
+    due_at = models.DateTimeField(default=now)
+
+    def __str__(self) -> str:
+        return self.subject

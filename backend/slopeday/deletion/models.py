@@ -17,8 +17,6 @@ class DeletionRequest(models.Model):
     )
     requested_at = models.DateTimeField(default=timezone.now)
     completed_at = models.DateTimeField(null=True, blank=True)
-    # Holds the erased address from completion until the confirmation e-mail has been sent.
-    confirmation_recipient = models.EmailField(blank=True)
 
     def __str__(self) -> str:
         return f"Deletion request {self.pk}"

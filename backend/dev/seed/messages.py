@@ -1,0 +1,5 @@
+from slopeday.centers.models import Center
+
+
+def seed_messages(center: Center) -> None:
+    pass

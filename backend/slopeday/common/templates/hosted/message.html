@@ -1,0 +1,6 @@
+{% extends "hosted/base.html" %}
+{% block title %}{{ title }}{% endblock %}
+{% block content %}
+  <h1>{{ title }}</h1>
+  <p>{{ message }}</p>
+{% endblock %}
