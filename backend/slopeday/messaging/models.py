@@ -55,9 +55,7 @@ class Message(models.Model):
             ),
             models.UniqueConstraint(fields=["account", "sequence"], name="unique_message_sequence"),
         ]
-        indexes = [
-            models.Index(fields=["account", "from_staff", "read_at"], name="message_unread")
-        ]
+        indexes = [models.Index(fields=["account", "from_staff", "read_at"], name="message_unread")]
 
     def __str__(self) -> str:
         return f"Message {self.pk}"

@@ -16,7 +16,10 @@ from slopeday.messaging.attachments.services import (
     delete_attachments,
     retain_attachment,
 )
-from slopeday.messaging.events import MessageNewEventSerializer, MessageReadEventSerializer
+from slopeday.messaging.chat.serializers import (
+    MessageNewEventSerializer,
+    MessageReadEventSerializer,
+)
 from slopeday.messaging.models import MAX_TEXT_LENGTH, Message, Thread
 from slopeday.messaging.selectors import get_message_preview, list_messages, list_unread_messages
 from slopeday.notifications.models import NotificationKind

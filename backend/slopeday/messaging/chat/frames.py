@@ -8,7 +8,7 @@ from rest_framework.throttling import SimpleRateThrottle
 from slopeday.accounts.models import Account
 from slopeday.common.errors import ErrorCode, InvalidInputError, ServiceError, TooLargeError
 from slopeday.common.exception_handler import format_validation_errors
-from slopeday.messaging.events import (
+from slopeday.messaging.chat.serializers import (
     MessageAckEventSerializer,
     MessageSendEventSerializer,
     PongEventSerializer,

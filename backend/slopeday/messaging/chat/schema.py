@@ -3,7 +3,7 @@ from typing import Any
 from drf_spectacular.generators import SchemaGenerator
 
 from slopeday.common.schema import register_components
-from slopeday.messaging import events
+from slopeday.messaging.chat import serializers
 from slopeday.notifications.serializers import NotificationNewEventSerializer
 
 
@@ -14,13 +14,13 @@ def add_socket_events(
     register_components(
         generator,
         [
-            events.MessageSendEventSerializer,
-            events.PingEventSerializer,
-            events.MessageAckEventSerializer,
-            events.MessageNewEventSerializer,
-            events.MessageReadEventSerializer,
-            events.PongEventSerializer,
-            events.SocketErrorEventSerializer,
+            serializers.MessageSendEventSerializer,
+            serializers.PingEventSerializer,
+            serializers.MessageAckEventSerializer,
+            serializers.MessageNewEventSerializer,
+            serializers.MessageReadEventSerializer,
+            serializers.PongEventSerializer,
+            serializers.SocketErrorEventSerializer,
             NotificationNewEventSerializer,
         ],
     )
