@@ -27,6 +27,21 @@ app.conf.beat_schedule = {
         "task": "slopeday.messaging.tasks.delete_unused_attachments",
         "schedule": 3600,
     },
+    "send-overdue-notifications": {
+        "task": "slopeday.billing.tasks.send_overdue_notifications",
+        "schedule": crontab(minute=0),
+        "options": {"expires": 3600},
+    },
+    "upload-outdated-passes": {
+        "task": "slopeday.rentals.tasks.upload_outdated_passes",
+        "schedule": 60,
+        "options": {"expires": 60},
+    },
+    "poll-unsaved-passes": {
+        "task": "slopeday.rentals.tasks.poll_unsaved_passes",
+        "schedule": 60,
+        "options": {"expires": 60},
+    },
     "prune-notifications": {
         "task": "slopeday.notifications.tasks.prune_notifications",
         "schedule": crontab(hour=2, minute=30),

@@ -27,6 +27,7 @@ SPECTACULAR_SETTINGS = {
         "NotificationCategory": "slopeday.notifications.models.NotificationCategory",
         "NotificationKind": "slopeday.notifications.models.NotificationKind",
         "PunchCardState": "slopeday.billing.models.PunchCardState",
+        "RentalCardState": "slopeday.rentals.models.RentalCardState",
         "WaitlistState": "slopeday.bookings.models.WaitlistState",
     },
 }

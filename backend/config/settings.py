@@ -201,6 +201,20 @@ STORAGES = {
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
 }
 
+# Google Wallet
+
+WALLET_CLIENT: dict[str, Any] | None = None
+if env.str("GOOGLE_WALLET_ISSUER_ID", default=""):
+    WALLET_CLIENT = {
+        "BACKEND": "slopeday.rentals.wallet.google_client.GoogleWalletClient",
+        "OPTIONS": {
+            "api_url": "https://walletobjects.googleapis.com/walletobjects/v1/",
+            "issuer_id": env.str("GOOGLE_WALLET_ISSUER_ID"),
+            "key_file": env.str("GOOGLE_WALLET_KEY_FILE"),
+            "origin": PUBLIC_URL,
+        },
+    }
+
 # E-mail
 
 vars().update(env.email_url("EMAIL_URL"))

@@ -32,6 +32,8 @@ WHITENOISE_AUTOREFRESH = True
 
 CELERY_BEAT_SCHEDULE_FILENAME = str(BASE_DIR / "var" / "celerybeat-schedule")
 
+WALLET_CLIENT = {"BACKEND": "dev.google_wallet.client.StandInWalletClient", "OPTIONS": {}}
+
 # Expo Go and the browser preview.
 OAUTH_REDIRECT_URI_PATTERNS = [
     *OAUTH_REDIRECT_URI_PATTERNS,

@@ -8,4 +8,5 @@ urlpatterns = [
     path("punchcards/<int:id>/transactions", views.CreditTransactionListView.as_view()),
     path("invoices", views.InvoiceListView.as_view()),
     path("invoices/<int:id>", views.InvoiceDetailView.as_view()),
+    path("invoices/<int:id>/pdf", views.InvoicePdfView.as_view(), name="invoice-pdf"),
 ]

@@ -1,10 +1,13 @@
+from django.http import HttpResponse
 from django.shortcuts import get_object_or_404
+from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from slopeday.accounts.api import AccountAPIView
 from slopeday.accounts.serializers import StudentQuerySerializer
+from slopeday.billing.pdf.rendering import build_pdf_response
 from slopeday.billing.selectors import (
     get_account_invoices,
     get_account_punch_cards,
@@ -77,3 +80,14 @@ class InvoiceDetailView(AccountAPIView):
     def get(self, request: Request, id: int) -> Response:
         invoice = get_object_or_404(get_account_invoices(account=self.account), pk=id)
         return self.build_response(InvoiceSerializer, invoice)
+
+
+class InvoicePdfView(AccountAPIView):
+    enabling_features = (Feature.INVOICES,)
+
+    @extend_schema(
+        operation_id="getInvoicePdf", responses={(200, "application/pdf"): OpenApiTypes.BINARY}
+    )
+    def get(self, request: Request, id: int) -> HttpResponse:
+        invoice = get_object_or_404(get_account_invoices(account=self.account), pk=id)
+        return build_pdf_response(invoice=invoice)
