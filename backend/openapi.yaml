@@ -125,6 +125,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /deletion-requests:
+    get:
+      operationId: listDeletionRequests
+      tags:
+      - deletion-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createDeletionRequest
+      description: A repeat returns the account's open request with status 200.
+      tags:
+      - deletion-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionRequest'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /invoices:
     get:
       operationId: listInvoices
@@ -180,6 +228,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Invoice'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/{id}/pdf:
+    get:
+      operationId: getInvoicePdf
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - invoices
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: An error
@@ -611,6 +687,120 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /rental-cards:
+    get:
+      operationId: listRentalCards
+      parameters:
+      - in: query
+        name: studentId
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - rental-cards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/RentalCard'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rental-cards/{id}:
+    get:
+      operationId: getRentalCard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - rental-cards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RentalCard'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rental-cards/{id}/wallet-check:
+    post:
+      operationId: checkWalletSaved
+      description: Ask Google whether the pass is saved, and return the card with
+        that `walletSaved`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - rental-cards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RentalCard'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /rental-cards/{id}/wallet-save:
+    post:
+      operationId: createWalletSaveLink
+      description: Return a link to Google Wallet's save screen. This does not change
+        `walletSaved`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - rental-cards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WalletSaveLink'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Account:
@@ -804,6 +994,30 @@ components:
       required:
       - next
       - results
+    DeletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        accountId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        requestedAt:
+          type: string
+          format: date-time
+        state:
+          $ref: '#/components/schemas/DeletionRequestState'
+      required:
+      - accountId
+      - id
+      - requestedAt
+      - state
+    DeletionRequestState:
+      enum:
+      - Open
+      - Done
+      type: string
     Error:
       type: object
       properties:
@@ -1051,6 +1265,40 @@ components:
       - sentAt
       - sequence
       - text
+    MessageAckEvent:
+      type: object
+      properties:
+        type:
+          enum:
+          - message.ack
+          type: string
+        clientId:
+          type: string
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        message:
+          $ref: '#/components/schemas/Message'
+      required:
+      - clientId
+      - id
+      - message
+      - type
+    MessageNewEvent:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+        type:
+          enum:
+          - message.new
+          type: string
+        message:
+          $ref: '#/components/schemas/Message'
+      required:
+      - message
+      - type
+      - unreadCount
     MessagePage:
       type: object
       properties:
@@ -1064,6 +1312,29 @@ components:
       required:
       - next
       - results
+    MessageReadEvent:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+        type:
+          enum:
+          - message.read
+          type: string
+        fromStaff:
+          type: boolean
+          description: The `fromStaff` value of the messages that were read.
+        upToSequence:
+          type: integer
+        readAt:
+          type: string
+          format: date-time
+      required:
+      - fromStaff
+      - readAt
+      - type
+      - unreadCount
+      - upToSequence
     MessageReadInput:
       type: object
       properties:
@@ -1073,6 +1344,28 @@ components:
           description: The newest message that the user has seen.
       required:
       - upToSequence
+    MessageSendEvent:
+      type: object
+      properties:
+        type:
+          enum:
+          - message.send
+          type: string
+        clientId:
+          type: string
+          description: Unique per account. A repeat is acknowledged and stores nothing.
+          maxLength: 64
+        text:
+          type: string
+          maxLength: 4000
+        attachmentUrl:
+          type: string
+          pattern: ^/attachments/[0-9]+$
+          nullable: true
+      required:
+      - clientId
+      - text
+      - type
     Notification:
       type: object
       properties:
@@ -1142,6 +1435,22 @@ components:
       - payment_received
       - message_received
       type: string
+    NotificationNewEvent:
+      type: object
+      properties:
+        type:
+          enum:
+          - notification.new
+          type: string
+        notification:
+          $ref: '#/components/schemas/Notification'
+        shouldAlert:
+          type: boolean
+          description: False if the account has switched the category off.
+      required:
+      - notification
+      - shouldAlert
+      - type
     NotificationPage:
       type: object
       properties:
@@ -1224,6 +1533,24 @@ components:
       - instructions
       - recipient
       - reference
+    PingEvent:
+      type: object
+      properties:
+        type:
+          enum:
+          - ping
+          type: string
+      required:
+      - type
+    PongEvent:
+      type: object
+      properties:
+        type:
+          enum:
+          - pong
+          type: string
+      required:
+      - type
     PunchCard:
       type: object
       properties:
@@ -1334,6 +1661,58 @@ components:
       - checkedAt
       - isRelayed
       - results
+    RentalCard:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        item:
+          type: string
+        code:
+          type: string
+        validFrom:
+          type: string
+          format: date
+        validTo:
+          type: string
+          format: date
+        returnedOn:
+          type: string
+          format: date
+          nullable: true
+        state:
+          allOf:
+          - $ref: '#/components/schemas/RentalCardState'
+          readOnly: true
+        walletAvailable:
+          type: boolean
+          readOnly: true
+          description: An issuer is configured and the rental has not ended.
+        walletSaved:
+          type: boolean
+          readOnly: true
+      required:
+      - code
+      - id
+      - item
+      - returnedOn
+      - state
+      - studentId
+      - validFrom
+      - validTo
+      - walletAvailable
+      - walletSaved
+    RentalCardState:
+      enum:
+      - Upcoming
+      - Active
+      - Expired
+      - Returned
+      type: string
     RevocationInput:
       type: object
       properties:
@@ -1343,6 +1722,48 @@ components:
           type: string
       required:
       - token
+    SocketErrorEvent:
+      type: object
+      properties:
+        code:
+          enum:
+          - invalid
+          - not_authenticated
+          - inactive
+          - wrong_center
+          - feature_disabled
+          - not_found
+          - method_not_allowed
+          - too_large
+          - unsupported_media
+          - throttled
+          - unavailable
+          - server_error
+          - time_clash
+          - slot_full
+          - slot_started
+          - slot_cancelled
+          - insufficient_credits
+          - price_changed
+          - cancel_window_closed
+          - idempotency_key_reused
+          - invalid_state
+          type: string
+        detail:
+          type: string
+        type:
+          enum:
+          - error
+          type: string
+        clientId:
+          type: string
+          nullable: true
+          description: That of the refused frame, if it has one.
+      required:
+      - clientId
+      - code
+      - detail
+      - type
     Student:
       type: object
       properties:
@@ -1419,6 +1840,14 @@ components:
           type: integer
       required:
       - unreadCount
+    WalletSaveLink:
+      type: object
+      properties:
+        saveUrl:
+          type: string
+          format: uri
+      required:
+      - saveUrl
   securitySchemes:
     accessToken:
       type: http
