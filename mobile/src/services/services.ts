@@ -1,15 +1,22 @@
 import { type CoreServices, createCoreServices } from "./core-services";
 import type { Gateways } from "./gateways/gateways";
 import { createMessagingServices, type MessagingServices } from "./messaging/messaging-services";
-import { setUpNotifications } from "./notifications/set-up-notifications";
+import {
+  createNotificationServices,
+  type NotificationServices,
+} from "./notifications/notification-services";
 
 export interface Services extends CoreServices {
   messaging: MessagingServices;
+  notifications: NotificationServices;
 }
 
 /** One call per app launch. */
 export function createServices(gateways: Gateways): Services {
   const core = createCoreServices(gateways);
-  setUpNotifications(core);
-  return { ...core, messaging: createMessagingServices(core) };
+  return {
+    ...core,
+    messaging: createMessagingServices(core),
+    notifications: createNotificationServices(core),
+  };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useCenterLinks } from "@/components/center/use-contact-center";
+import { useCenterLinks } from "@/components/center/use-center-links";
 import { ErrorNotice } from "@/components/query/error-notice";
 import { InlineNotice } from "@/components/ui/inline-notice";
 import { useSessionStatus } from "@/hooks/use-session";
@@ -15,13 +15,12 @@ interface SignInNoticeProps {
 /** Explains a failed sign-in, or else why the last session ended. */
 export function SignInNotice({ center, error }: SignInNoticeProps): ReactElement | null {
   const status = useSessionStatus();
-  const { callCenter } = useCenterLinks(center);
+  const { callAction, emailAction } = useCenterLinks(center);
   if (error) {
     return <ErrorNotice error={error} />;
   }
   if (status === "inactive") {
-    const action = { label: "Call the center", onPress: callCenter };
-    return <InlineNotice tone="danger" {...INACTIVE_ACCOUNT} action={action} />;
+    return <InlineNotice tone="danger" {...INACTIVE_ACCOUNT} action={callAction ?? emailAction} />;
   }
   if (status === "expired") {
     return (

@@ -1,6 +1,4 @@
-import Mail from "lucide-react-native/icons/mail";
 import MapPin from "lucide-react-native/icons/map-pin";
-import Phone from "lucide-react-native/icons/phone";
 import type { ReactElement } from "react";
 
 import { Card } from "@/components/ui/card";
@@ -8,29 +6,33 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import type { Center } from "@/types/api";
 
-import { useCenterLinks } from "./use-contact-center";
+import { useCenterLinks } from "./use-center-links";
 
 export function ContactCard({ center }: { center: Center }): ReactElement {
-  const { callCenter, emailCenter } = useCenterLinks(center);
+  const { callAction, emailAction } = useCenterLinks(center);
   return (
     <Card variant="rows">
-      <ListRow
-        title={center.phone}
-        subtitle="Call"
-        leading={<IconTile icon={Phone} tone="success" />}
-        onPress={callCenter}
-      />
+      {callAction && (
+        <ListRow
+          title={center.phone}
+          subtitle="Call"
+          leading={<IconTile icon={callAction.icon} tone="success" />}
+          onPress={callAction.onPress}
+        />
+      )}
       <ListRow
         title={center.email}
         subtitle="Send an e-mail"
-        leading={<IconTile icon={Mail} tone="info" />}
-        onPress={emailCenter}
+        leading={<IconTile icon={emailAction.icon} tone="info" />}
+        onPress={emailAction.onPress}
       />
-      <ListRow
-        title={center.address}
-        subtitle="Address"
-        leading={<IconTile icon={MapPin} tone="primary" />}
-      />
+      {center.address !== "" && (
+        <ListRow
+          title={center.address}
+          subtitle="Address"
+          leading={<IconTile icon={MapPin} tone="primary" />}
+        />
+      )}
     </Card>
   );
 }

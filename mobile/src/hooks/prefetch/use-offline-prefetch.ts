@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import type { Me } from "@/types/api";
 
 import { useServices } from "../use-services";
+import { prefetchAccount } from "./prefetch-account";
 import { prefetchBilling } from "./prefetch-billing";
 import { prefetchLessons } from "./prefetch-lessons";
 import { prefetchRequests } from "./prefetch-requests";
@@ -17,7 +18,7 @@ export function useOfflinePrefetch(me: Me | undefined, updatedAt: number): void 
     if (!me) {
       return;
     }
-    for (const prefetch of [prefetchLessons, prefetchRequests, prefetchBilling]) {
+    for (const prefetch of [prefetchLessons, prefetchRequests, prefetchBilling, prefetchAccount]) {
       void prefetch(services, me);
     }
   }, [services, me, updatedAt]);
