@@ -23,6 +23,20 @@ app.conf.beat_schedule = {
         "schedule": 15,
         "options": {"expires": 60},
     },
+    "advance-waitlists": {
+        "task": "slopeday.bookings.tasks.advance_waitlists",
+        "schedule": 30,
+        "options": {"expires": 60},
+    },
+    "finish-slot-cancellations": {
+        "task": "slopeday.bookings.tasks.finish_slot_cancellations",
+        "schedule": 60,
+        "options": {"expires": 60},
+    },
+    "prune-idempotency-keys": {
+        "task": "slopeday.bookings.tasks.prune_idempotency_keys",
+        "schedule": crontab(hour=2, minute=45),
+    },
     "delete-unused-attachments": {
         "task": "slopeday.messaging.tasks.delete_unused_attachments",
         "schedule": 3600,

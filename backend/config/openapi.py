@@ -15,8 +15,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "AccountStatus": "slopeday.accounts.models.AccountStatus",
         "AttachmentKind": "slopeday.messaging.models.AttachmentKind",
+        "BookingRefusal": "slopeday.bookings.services.quotes.REFUSAL_CODES",
         "BookingState": "slopeday.bookings.models.BookingState",
         "CancelledBy": "slopeday.bookings.models.CancelledBy",
+        "ChargeKind": "slopeday.bookings.models.ChargeKind",
         "CreditTransactionKind": "slopeday.billing.models.CreditTransactionKind",
         "DeletionRequestState": "slopeday.deletion.models.DeletionRequestState",
         "Discipline": "slopeday.lessons.models.Discipline",

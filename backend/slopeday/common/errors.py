@@ -21,8 +21,11 @@ class ErrorCode(models.TextChoices):
 
     TIME_CLASH = "time_clash", "Time clash with another booked lesson"
     SLOT_FULL = "slot_full", "The lesson is full"
+    SLOT_NOT_FULL = "slot_not_full", "The lesson has a free place"
     SLOT_STARTED = "slot_started", "The lesson has already started"
+    SLOT_NOT_STARTED = "slot_not_started", "The lesson has not started yet"
     SLOT_CANCELLED = "slot_cancelled", "The lesson is cancelled"
+    CAPACITY_TOO_LOW = "capacity_too_low", "More places than that are booked or held"
     INSUFFICIENT_CREDITS = "insufficient_credits", "No punch card has enough credits"
     PRICE_CHANGED = "price_changed", "The price has changed"
     CANCEL_WINDOW_CLOSED = "cancel_window_closed", "It is too late to cancel"
@@ -54,6 +57,10 @@ class UnauthorizedError(ServiceError):
 
 class ForbiddenError(ServiceError):
     status = HTTPStatus.FORBIDDEN
+
+
+class NotFoundError(ServiceError):
+    status = HTTPStatus.NOT_FOUND
 
 
 class TooLargeError(ServiceError):

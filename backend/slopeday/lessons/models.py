@@ -1,7 +1,15 @@
+from datetime import datetime, timedelta
+
+from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models import F, Q
 
 from slopeday.centers.models import Center, Level
+from slopeday.lessons.wall_clock import resolve_local_datetime
+
+MAX_REASON_LENGTH = 200
+COUNT_VALIDATORS = [MinValueValidator(1), MaxValueValidator(1000)]
+AMOUNT_VALIDATORS = [MinValueValidator(1), MaxValueValidator(999_999_999)]
 
 
 class Discipline(models.TextChoices):
@@ -24,7 +32,7 @@ class Instructor(models.Model):
 
 
 class Slot(models.Model):
-    """A published lesson. `booked` and `held` change only under this row's lock."""
+    """A published lesson. `booked`, `held` and `waiting` change only under this row's lock."""
 
     center = models.ForeignKey(Center, models.PROTECT, related_name="slots", db_index=False)
     title = models.CharField(max_length=100)
@@ -36,13 +44,17 @@ class Slot(models.Model):
     level = models.ForeignKey(Level, models.PROTECT, related_name="slots", db_index=False)
     instructor = models.ForeignKey(Instructor, models.PROTECT, related_name="slots")
     meeting_point = models.CharField(max_length=150)
-    capacity = models.PositiveSmallIntegerField()
+    capacity = models.PositiveSmallIntegerField(validators=COUNT_VALIDATORS)
     booked = models.PositiveSmallIntegerField(default=0)
     held = models.PositiveSmallIntegerField("held for the waitlist", default=0)
-    price_credits = models.PositiveSmallIntegerField(null=True, blank=True)
-    price_cents = models.PositiveIntegerField(null=True, blank=True)
-    cancelled_at = models.DateTimeField(null=True, blank=True)
-    cancel_reason = models.CharField(max_length=200, blank=True)
+    waiting = models.PositiveSmallIntegerField("on the waitlist", default=0)
+    price_credits = models.PositiveSmallIntegerField(
+        null=True, blank=True, validators=COUNT_VALIDATORS
+    )
+    price_cents = models.PositiveIntegerField(null=True, blank=True, validators=AMOUNT_VALIDATORS)
+    cancelled_at = models.DateTimeField(null=True, blank=True, db_index=True)
+    cancel_reason = models.CharField(max_length=MAX_REASON_LENGTH, blank=True)
+    is_cancelled_with_refund = models.BooleanField(default=False)
 
     class Meta:
         indexes = [
@@ -60,5 +72,20 @@ class Slot(models.Model):
         return self.title
 
     @property
-    def free_seat_count(self) -> int:
+    def vacant_seat_count(self) -> int:
         return self.capacity - self.booked - self.held
+
+    @property
+    def free_seat_count(self) -> int:
+        """The seats that anyone can book. A vacant seat goes to a waiting student first."""
+        return max(self.vacant_seat_count - self.waiting, 0)
+
+    def overlaps_period(self, start: datetime, end: datetime) -> bool:
+        return self.start < end and start < self.end
+
+    def get_cancel_deadline(self, center: Center) -> datetime:
+        """Return the last instant to cancel at, counted on the center's wall clock."""
+        zone = center.zone
+        local_start = self.start.astimezone(zone).replace(tzinfo=None)
+        local_deadline = local_start - timedelta(hours=center.cancel_window_hours)
+        return min(resolve_local_datetime(local_deadline, zone), self.start)

@@ -3,7 +3,9 @@ from django.utils import timezone
 
 from slopeday.accounts.models import Student
 from slopeday.billing.models import InvoiceLine, PunchCard
-from slopeday.lessons.models import Slot
+from slopeday.bookings.models.charge import Charge
+from slopeday.centers.models import Center
+from slopeday.lessons.models import MAX_REASON_LENGTH, Slot
 
 
 class BookingState(models.TextChoices):
@@ -29,10 +31,22 @@ class Booking(models.Model):
     invoice_line = models.OneToOneField(
         InvoiceLine, models.PROTECT, null=True, blank=True, related_name="booking"
     )
+    charged_cents = models.PositiveIntegerField(default=0)
     created_at = models.DateTimeField(default=timezone.now)
     cancelled_at = models.DateTimeField(null=True, blank=True)
     cancelled_by = models.CharField(max_length=10, choices=CancelledBy, blank=True)
-    cancel_reason = models.CharField(max_length=200, blank=True)
+    cancel_reason = models.CharField(max_length=MAX_REASON_LENGTH, blank=True)
+    is_refunded = models.BooleanField("refunded", default=False)
 
     def __str__(self) -> str:
         return f"Booking {self.pk}"
+
+    @property
+    def charge(self) -> Charge:
+        return Charge(self.charged_credits, self.charged_cents, self.punch_card_id)
+
+    def is_cancellable(self, center: Center) -> bool:
+        """Whether the account can cancel now. Staff can cancel at any time."""
+        if self.state != BookingState.BOOKED:
+            return False
+        return timezone.now() <= self.slot.get_cancel_deadline(center)

@@ -3,7 +3,7 @@ from django.utils import timezone
 
 from slopeday.accounts.models import Student
 from slopeday.bookings.models.booking import Booking
-from slopeday.lessons.models import Discipline
+from slopeday.lessons.models import MAX_REASON_LENGTH, Discipline
 
 MAX_NOTE_LENGTH = 500
 
@@ -27,7 +27,7 @@ class LessonRequest(models.Model):
     booking = models.OneToOneField(
         Booking, models.PROTECT, null=True, blank=True, related_name="lesson_request"
     )
-    decline_reason = models.CharField(max_length=200, blank=True)
+    decline_reason = models.CharField(max_length=MAX_REASON_LENGTH, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
 
     def __str__(self) -> str:
