@@ -52,6 +52,7 @@ class Notification(models.Model):
     created_at = models.DateTimeField(default=timezone.now)
     read_at = models.DateTimeField(null=True, blank=True)
     is_dispatched = models.BooleanField(default=False)
+    email_due_at = models.DateTimeField(null=True, blank=True, db_index=True)
 
     class Meta:
         constraints = [
@@ -66,24 +67,14 @@ class Notification(models.Model):
         return self.title
 
 
-class DeliveryChannel(models.TextChoices):
-    EMAIL = "email"
-    RELAY = "relay"
+class RelayRequest(models.Model):
+    """A notification that the push relay has yet to accept for one device."""
 
-
-class Delivery(models.Model):
-    """An e-mail or a relay request that has yet to succeed."""
-
-    notification = models.ForeignKey(Notification, models.CASCADE, related_name="deliveries")
-    channel = models.CharField(max_length=10, choices=DeliveryChannel)
+    notification = models.ForeignKey(Notification, models.CASCADE, related_name="relay_requests")
     # No foreign key, so that a sign-out cannot conflict with a concurrent dispatch.
-    device_session_id = models.UUIDField(null=True, blank=True)
-    due_at = models.DateTimeField()
+    device_session_id = models.UUIDField()
+    due_at = models.DateTimeField(default=timezone.now, db_index=True)
     attempt_count = models.PositiveSmallIntegerField(default=0)
 
-    class Meta:
-        indexes = [models.Index(fields=["channel", "due_at"])]
-        verbose_name_plural = "deliveries"
-
     def __str__(self) -> str:
-        return f"Delivery of notification {self.notification_id} by {self.channel}"
+        return f"Relay request for notification {self.notification_id}"

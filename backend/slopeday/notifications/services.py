@@ -3,6 +3,7 @@ from django.utils.text import Truncator
 
 from slopeday.accounts.models import Account, DeviceSession, Student
 from slopeday.common.transactions import run_in_transaction
+from slopeday.notifications.emails import get_email_due_time
 from slopeday.notifications.models import MAX_TITLE_LENGTH, Notification, NotificationKind
 from slopeday.notifications.tasks import enqueue_dispatch_after_commit
 
@@ -15,6 +16,7 @@ UPSERTED_FIELDS = [
     "created_at",
     "read_at",
     "is_dispatched",
+    "email_due_at",
 ]
 
 
@@ -45,6 +47,8 @@ def create_notification(
 
 
 def save_notifications(*, notifications: list[Notification]) -> None:
+    for notification in notifications:
+        notification.email_due_at = get_email_due_time(notification)
     Notification.objects.bulk_create(
         notifications, update_conflicts=True, update_fields=UPSERTED_FIELDS
     )

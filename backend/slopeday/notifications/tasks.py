@@ -1,17 +1,19 @@
 from datetime import timedelta
 
 from celery import shared_task
+from django.conf import settings
 from django.core.cache import cache
 from django.db import transaction
 from django.utils import timezone
 
-from slopeday.notifications.delivery import send_next_delivery
+from slopeday.common.task_locks import drain_exclusively
 from slopeday.notifications.dispatch import dispatch_pending_notifications
-from slopeday.notifications.models import Delivery, DeliveryChannel, Notification
+from slopeday.notifications.emails import queue_due_emails
+from slopeday.notifications.models import Notification
+from slopeday.notifications.relay import send_next_relay_request
 
 DISPATCH_QUEUED_KEY = "notifications:dispatch-queued"
 DISPATCH_QUEUED_TIMEOUT_SECONDS = 10
-SENDER_LOCK_TIMEOUT_SECONDS = 60
 RETENTION_PERIOD = timedelta(days=180)
 PRUNE_BATCH_SIZE = 1000
 
@@ -31,22 +33,14 @@ def _enqueue_dispatch() -> None:
 def dispatch_notifications() -> None:
     cache.delete(DISPATCH_QUEUED_KEY)
     dispatch_pending_notifications()
-    for channel in DeliveryChannel.values:
-        if Delivery.objects.filter(channel=channel, due_at__lte=timezone.now()).exists():
-            send_deliveries.delay(channel)
+    queue_due_emails()
+    if settings.PUSH_RELAY_URL:
+        send_relay_requests.delay()
 
 
 @shared_task
-def send_deliveries(channel: str) -> None:
-    # Limits a slow channel to one worker process. The lease, not this lock, prevents duplicates.
-    lock_key = f"notifications:sender:{channel}"
-    if not cache.add(lock_key, True, SENDER_LOCK_TIMEOUT_SECONDS):
-        return
-    try:
-        while send_next_delivery(channel=DeliveryChannel(channel)):
-            cache.touch(lock_key, SENDER_LOCK_TIMEOUT_SECONDS)
-    finally:
-        cache.delete(lock_key)
+def send_relay_requests() -> None:
+    drain_exclusively(queue_name="relay", process_next=send_next_relay_request)
 
 
 @shared_task

@@ -7,27 +7,19 @@ from django.utils import timezone
 from slopeday.bookings.models import Booking, Reminder
 from slopeday.bookings.reminders.rules import should_send_reminder
 from slopeday.bookings.reminders.wording import format_reminder_body, format_reminder_title
-from slopeday.common.transactions import run_in_transaction
+from slopeday.notifications.batches import process_in_batches
 from slopeday.notifications.models import Notification, NotificationKind
 from slopeday.notifications.services import save_notifications
-
-BATCH_SIZE = 200
 
 
 @shared_task
 def send_due_reminders() -> None:
-    while _send_batch() == BATCH_SIZE:
-        pass
+    due_reminders = Reminder.objects.filter(due_at__lte=timezone.now())
+    process_in_batches(due_reminders.order_by("due_at"), _replace_with_notifications)
 
 
-@run_in_transaction
-def _send_batch() -> int:
-    """Replace due reminders with notifications. Another worker skips the locked rows."""
+def _replace_with_notifications(reminders: list[Reminder]) -> None:
     now = timezone.now()
-    due_reminders = Reminder.objects.filter(due_at__lte=now).order_by("due_at")
-    reminders = list(due_reminders.select_for_update(skip_locked=True)[:BATCH_SIZE])
-    if not reminders:
-        return 0
     prefetch_related_objects(reminders, "booking__slot", "booking__student__account__center")
     save_notifications(
         notifications=[
@@ -37,7 +29,6 @@ def _send_batch() -> int:
         ]
     )
     Reminder.objects.filter(pk__in=[reminder.pk for reminder in reminders]).delete()
-    return len(reminders)
 
 
 def _build_notification(booking: Booking, now: datetime) -> Notification:
