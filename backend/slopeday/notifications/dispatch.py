@@ -7,10 +7,7 @@ from slopeday.notifications.batches import process_in_batches
 from slopeday.notifications.models import Notification, RelayRequest
 from slopeday.notifications.policies import is_visible, should_alert
 from slopeday.notifications.selectors import is_relayed
-from slopeday.notifications.serializers import (
-    NOTIFICATION_EVENT_TYPE,
-    NotificationNewEventSerializer,
-)
+from slopeday.notifications.serializers import NotificationNewEventSerializer
 
 
 def dispatch_pending_notifications() -> None:
@@ -31,11 +28,7 @@ def _dispatch_batch(notifications: list[Notification]) -> None:
 
 
 def _publish_notification(notification: Notification) -> None:
-    event = {
-        "type": NOTIFICATION_EVENT_TYPE,
-        "notification": notification,
-        "should_alert": should_alert(notification),
-    }
+    event = {"notification": notification, "should_alert": should_alert(notification)}
     context = {"center": notification.account.center}
     publish_event(
         account_id=notification.account_id,

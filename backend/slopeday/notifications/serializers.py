@@ -4,11 +4,9 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from slopeday.accounts.models import Account
-from slopeday.common.serializers import CenterDateTimeField, IdField
+from slopeday.common.serializers import CenterDateTimeField, ConstantField, IdField
 from slopeday.notifications.models import Notification, NotificationCategory, NotificationKind
 from slopeday.notifications.policies import POLICIES
-
-NOTIFICATION_EVENT_TYPE = "notification.new"
 
 
 class NotificationSerializer(serializers.Serializer[Notification]):
@@ -33,7 +31,7 @@ class NotificationSerializer(serializers.Serializer[Notification]):
 
 
 class NotificationNewEventSerializer(serializers.Serializer[Any]):
-    type = serializers.ChoiceField([NOTIFICATION_EVENT_TYPE])
+    type = ConstantField("notification.new")
     notification = NotificationSerializer()
     shouldAlert = serializers.BooleanField(
         source="should_alert", help_text="False if the account has switched the category off."
