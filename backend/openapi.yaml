@@ -74,6 +74,180 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /bookings:
+    get:
+      operationId: listBookings
+      description: Upcoming lessons come soonest first, the other periods latest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 500
+          minLength: 1
+        description: The `next` value of the previous page.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 50
+      - in: query
+        name: period
+        schema:
+          enum:
+          - upcoming
+          - completed
+          - all
+          type: string
+          default: all
+          minLength: 1
+      - in: query
+        name: studentId
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+      tags:
+      - bookings
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BookingPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createBooking
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Unique per account. For 7 days, a repeat returns what the first
+          request created.
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingInput'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/{id}:
+    get:
+      operationId: getBooking
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - bookings
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/{id}/cancel:
+    post:
+      operationId: cancelBooking
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - bookings
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /bookings/batch:
+    post:
+      operationId: createBookings
+      description: Books every line or none. After a 409, a new quote marks the lines
+        at fault.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Unique per account. For 7 days, a repeat returns what the first
+          request created.
+      tags:
+      - bookings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookingBatchInput'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /centers:
     get:
       operationId: listCenters
@@ -570,6 +744,33 @@ paths:
               schema:
                 $ref: '#/components/schemas/OAuthError'
           description: ''
+  /progress:
+    get:
+      operationId: getProgress
+      parameters:
+      - in: query
+        name: studentId
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - progress
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Progress'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /punchcards:
     get:
       operationId: listPunchCards
@@ -660,6 +861,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CreditTransactionPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /quotes:
+    post:
+      operationId: createQuote
+      description: What booking the lines in this order would charge. The totals omit
+        refused lines.
+      tags:
+      - quotes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteInput'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quote'
           description: ''
         default:
           description: An error
@@ -801,6 +1030,348 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /requests:
+    get:
+      operationId: listRequests
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 500
+          minLength: 1
+        description: The `next` value of the previous page.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 50
+      - in: query
+        name: studentId
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+      tags:
+      - requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LessonRequestPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createRequest
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Unique per account. For 7 days, a repeat returns what the first
+          request created.
+      tags:
+      - requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LessonRequestInput'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LessonRequest'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /requests/{id}/withdraw:
+    post:
+      operationId: withdrawRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LessonRequest'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /schedule:
+    get:
+      operationId: getSchedule
+      description: The lessons of all the account's students from Monday of this week
+        on, by start.
+      tags:
+      - schedule
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Booking'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /slots:
+    get:
+      operationId: listSlots
+      description: Future slots by start. A full slot that the student holds or waits
+        for is listed too.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          maxLength: 500
+          minLength: 1
+        description: The `next` value of the previous page.
+      - in: query
+        name: discipline
+        schema:
+          enum:
+          - ski
+          - snowboard
+          - other
+          type: string
+          minLength: 1
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: A date in the center's time zone, inclusive.
+      - in: query
+        name: includeFull
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: level
+        schema:
+          type: string
+          maxLength: 30
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 1
+          default: 50
+      - in: query
+        name: studentId
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: A date in the center's time zone, inclusive.
+      tags:
+      - slots
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ListedSlotPage'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /slots/days:
+    get:
+      operationId: listSlotDays
+      description: The local dates that have matching slots.
+      parameters:
+      - in: query
+        name: discipline
+        schema:
+          enum:
+          - ski
+          - snowboard
+          - other
+          type: string
+          minLength: 1
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: A date in the center's time zone, inclusive.
+      - in: query
+        name: includeFull
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: level
+        schema:
+          type: string
+          maxLength: 30
+          minLength: 1
+      - in: query
+        name: studentId
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: A date in the center's time zone, inclusive.
+      tags:
+      - slots
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SlotDay'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /waitlist:
+    get:
+      operationId: listWaitlistEntries
+      description: The entries for future slots, except Accepted and Left ones, by
+        start.
+      parameters:
+      - in: query
+        name: studentId
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+      tags:
+      - waitlist
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/WaitlistEntry'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: joinWaitlist
+      description: Queues for a full slot. An offered seat is accepted by booking
+        the slot.
+      tags:
+      - waitlist
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StudentSlotInput'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WaitlistEntry'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /waitlist/{id}/leave:
+    post:
+      operationId: leaveWaitlist
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        required: true
+      tags:
+      - waitlist
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WaitlistEntry'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Account:
@@ -872,6 +1443,154 @@ components:
       - photo
       - video
       type: string
+    Booking:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        slotId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        slot:
+          $ref: '#/components/schemas/Slot'
+        state:
+          $ref: '#/components/schemas/BookingState'
+        createdAt:
+          type: string
+          format: date-time
+        charge:
+          allOf:
+          - $ref: '#/components/schemas/Charge'
+          description: What was charged, which is what a cancel refunds.
+        punchCardId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+        punchCard:
+          allOf:
+          - $ref: '#/components/schemas/PunchCard'
+          nullable: true
+        invoiceId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+          readOnly: true
+        invoiceNumber:
+          type: string
+          nullable: true
+          readOnly: true
+        cancelDeadline:
+          type: string
+          format: date-time
+          description: Inclusive.
+        canCancel:
+          type: boolean
+          readOnly: true
+        cancellation:
+          allOf:
+          - $ref: '#/components/schemas/Cancellation'
+          nullable: true
+        evaluation:
+          allOf:
+          - $ref: '#/components/schemas/Evaluation'
+          nullable: true
+      required:
+      - canCancel
+      - cancelDeadline
+      - cancellation
+      - charge
+      - createdAt
+      - evaluation
+      - id
+      - invoiceId
+      - invoiceNumber
+      - punchCard
+      - punchCardId
+      - slot
+      - slotId
+      - state
+      - studentId
+    BookingBatchInput:
+      type: object
+      properties:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/BookingInput'
+          maxItems: 40
+          minItems: 1
+      required:
+      - lines
+    BookingInput:
+      type: object
+      properties:
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        slotId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        expectedCharge:
+          allOf:
+          - $ref: '#/components/schemas/ExpectedChargeInput'
+          description: The quoted charge. Any other charge is refused with `price_changed`.
+      required:
+      - slotId
+      - studentId
+    BookingPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Booking'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    BookingRefusal:
+      enum:
+      - slot_cancelled
+      - slot_started
+      - time_clash
+      - slot_full
+      - insufficient_credits
+      type: string
+    BookingState:
+      enum:
+      - Booked
+      - Cancelled
+      - Attended
+      - NoShow
+      type: string
+    Cancellation:
+      type: object
+      properties:
+        cancelledAt:
+          type: string
+          format: date-time
+        cancelledBy:
+          $ref: '#/components/schemas/CancelledBy'
+        reason:
+          type: string
+        refunded:
+          type: boolean
+      required:
+      - cancelledAt
+      - cancelledBy
+      - reason
+      - refunded
+    CancelledBy:
+      enum:
+      - account
+      - center
+      type: string
     Center:
       type: object
       properties:
@@ -928,6 +1647,33 @@ components:
       - timezone
       - town
       - utcOffsetMinutes
+    Charge:
+      type: object
+      properties:
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/ChargeKind'
+          readOnly: true
+        credits:
+          type: integer
+        amountCents:
+          type: integer
+        punchCardId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+      required:
+      - amountCents
+      - credits
+      - kind
+      - punchCardId
+    ChargeKind:
+      enum:
+      - credits
+      - invoice
+      - pay_at_center
+      - free
+      type: string
     ClientId:
       enum:
       - slopeday-mobile
@@ -994,6 +1740,23 @@ components:
       required:
       - next
       - results
+    DatedScore:
+      type: object
+      properties:
+        bookingId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        date:
+          type: string
+          format: date
+        score:
+          type: integer
+          maximum: 5
+          minimum: 1
+      required:
+      - bookingId
+      - date
+      - score
     DeletionRequest:
       type: object
       properties:
@@ -1018,6 +1781,12 @@ components:
       - Open
       - Done
       type: string
+    Discipline:
+      enum:
+      - ski
+      - snowboard
+      - other
+      type: string
     Error:
       type: object
       properties:
@@ -1037,8 +1806,11 @@ components:
           - server_error
           - time_clash
           - slot_full
+          - slot_not_full
           - slot_started
+          - slot_not_started
           - slot_cancelled
+          - capacity_too_low
           - insufficient_credits
           - price_changed
           - cancel_window_closed
@@ -1050,6 +1822,59 @@ components:
       required:
       - code
       - detail
+    Evaluation:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        bookingId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        skills:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkillScore'
+        comment:
+          type: string
+        previousLevelCode:
+          type: string
+        previousLevelName:
+          type: string
+        newLevelCode:
+          type: string
+          nullable: true
+        newLevelName:
+          type: string
+          nullable: true
+        levelRaised:
+          type: boolean
+      required:
+      - bookingId
+      - comment
+      - id
+      - levelRaised
+      - newLevelCode
+      - newLevelName
+      - previousLevelCode
+      - previousLevelName
+      - skills
+    ExpectedChargeInput:
+      type: object
+      properties:
+        credits:
+          type: integer
+          minimum: 0
+        amountCents:
+          type: integer
+          minimum: 0
+        punchCardId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+      required:
+      - amountCents
+      - credits
     Feature:
       enum:
       - lessons
@@ -1183,6 +2008,88 @@ components:
       - Overdue
       - Cancelled
       type: string
+    LessonRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        discipline:
+          $ref: '#/components/schemas/Discipline'
+        preferredDates:
+          type: array
+          items:
+            type: string
+            format: date
+        note:
+          type: string
+        state:
+          $ref: '#/components/schemas/LessonRequestState'
+        bookingId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+        declineReason:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - bookingId
+      - createdAt
+      - declineReason
+      - discipline
+      - id
+      - note
+      - preferredDates
+      - state
+      - studentId
+    LessonRequestInput:
+      type: object
+      properties:
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        discipline:
+          $ref: '#/components/schemas/Discipline'
+        preferredDates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: From today in the center's time zone to two years ahead.
+          maxItems: 31
+          minItems: 1
+        note:
+          type: string
+          maxLength: 500
+      required:
+      - discipline
+      - preferredDates
+      - studentId
+    LessonRequestPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LessonRequest'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    LessonRequestState:
+      enum:
+      - Pending
+      - Accepted
+      - Declined
+      - Withdrawn
+      type: string
     Level:
       type: object
       properties:
@@ -1196,6 +2103,119 @@ components:
       - code
       - description
       - name
+    LevelProgress:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+        description:
+          type: string
+        isReached:
+          type: boolean
+        reachedOn:
+          type: string
+          format: date
+          nullable: true
+          description: Null unless an evaluation set the level.
+      required:
+      - code
+      - description
+      - isReached
+      - name
+      - reachedOn
+    ListedSlot:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        centerId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        title:
+          type: string
+        description:
+          type: string
+        notes:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        discipline:
+          $ref: '#/components/schemas/Discipline'
+        levelCode:
+          type: string
+        levelName:
+          type: string
+        instructorFirstName:
+          type: string
+        meetingPoint:
+          type: string
+        capacity:
+          type: integer
+        booked:
+          type: integer
+        freeSeatCount:
+          type: integer
+          description: Excludes the seats that are due to the waitlist.
+        priceCredits:
+          type: integer
+          nullable: true
+        priceCents:
+          type: integer
+          nullable: true
+        bookingId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+        waitlistEntryId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+          nullable: true
+        waitlistState:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/WaitlistState'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - booked
+      - bookingId
+      - capacity
+      - centerId
+      - description
+      - discipline
+      - end
+      - freeSeatCount
+      - id
+      - instructorFirstName
+      - levelCode
+      - levelName
+      - meetingPoint
+      - notes
+      - priceCents
+      - priceCredits
+      - start
+      - title
+      - waitlistEntryId
+      - waitlistState
+    ListedSlotPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ListedSlot'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Me:
       type: object
       properties:
@@ -1480,6 +2500,9 @@ components:
       - lessons
       - messages
       - payments
+    'Null':
+      enum:
+      - null
     OAuthError:
       type: object
       properties:
@@ -1551,6 +2574,33 @@ components:
           type: string
       required:
       - type
+    Progress:
+      type: object
+      properties:
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        levelCode:
+          type: string
+        attendedLessonCount:
+          type: integer
+        attendedMinutes:
+          type: integer
+        levels:
+          type: array
+          items:
+            $ref: '#/components/schemas/LevelProgress'
+        skills:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkillProgress'
+      required:
+      - attendedLessonCount
+      - attendedMinutes
+      - levelCode
+      - levels
+      - skills
+      - studentId
     PunchCard:
       type: object
       properties:
@@ -1605,6 +2655,83 @@ components:
           maxLength: 512
       required:
       - pushToken
+    Quote:
+      type: object
+      properties:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuoteLine'
+        totalCredits:
+          type: integer
+        totalAmountCents:
+          type: integer
+      required:
+      - lines
+      - totalAmountCents
+      - totalCredits
+    QuoteInput:
+      type: object
+      properties:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/StudentSlotInput'
+          maxItems: 40
+          minItems: 1
+      required:
+      - lines
+    QuoteLine:
+      type: object
+      properties:
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        slotId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        slot:
+          $ref: '#/components/schemas/Slot'
+        charge:
+          allOf:
+          - $ref: '#/components/schemas/Charge'
+          nullable: true
+          description: Null if the price is in credits only and no card can pay it.
+        punchCard:
+          allOf:
+          - $ref: '#/components/schemas/PunchCard'
+          nullable: true
+        creditsBefore:
+          type: integer
+          nullable: true
+          description: The credits left on the card after the preceding lines.
+        creditsAfter:
+          type: integer
+          nullable: true
+        cancelDeadline:
+          type: string
+          format: date-time
+        cancelDeadlinePassed:
+          type: boolean
+        levelMismatch:
+          type: boolean
+        refusal:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/BookingRefusal'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - cancelDeadline
+      - cancelDeadlinePassed
+      - charge
+      - creditsAfter
+      - creditsBefore
+      - levelMismatch
+      - punchCard
+      - refusal
+      - slot
+      - slotId
+      - studentId
     Reminder:
       type: object
       properties:
@@ -1722,6 +2849,104 @@ components:
           type: string
       required:
       - token
+    SkillProgress:
+      type: object
+      properties:
+        name:
+          type: string
+        scores:
+          type: array
+          items:
+            $ref: '#/components/schemas/DatedScore'
+          description: Oldest first.
+      required:
+      - name
+      - scores
+    SkillScore:
+      type: object
+      properties:
+        name:
+          type: string
+        score:
+          type: integer
+          maximum: 5
+          minimum: 1
+      required:
+      - name
+      - score
+    Slot:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        centerId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        title:
+          type: string
+        description:
+          type: string
+        notes:
+          type: string
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        discipline:
+          $ref: '#/components/schemas/Discipline'
+        levelCode:
+          type: string
+        levelName:
+          type: string
+        instructorFirstName:
+          type: string
+        meetingPoint:
+          type: string
+        capacity:
+          type: integer
+        booked:
+          type: integer
+        freeSeatCount:
+          type: integer
+          description: Excludes the seats that are due to the waitlist.
+        priceCredits:
+          type: integer
+          nullable: true
+        priceCents:
+          type: integer
+          nullable: true
+      required:
+      - booked
+      - capacity
+      - centerId
+      - description
+      - discipline
+      - end
+      - freeSeatCount
+      - id
+      - instructorFirstName
+      - levelCode
+      - levelName
+      - meetingPoint
+      - notes
+      - priceCents
+      - priceCredits
+      - start
+      - title
+    SlotDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        slotCount:
+          type: integer
+      required:
+      - date
+      - slotCount
     SocketErrorEvent:
       type: object
       properties:
@@ -1741,8 +2966,11 @@ components:
           - server_error
           - time_clash
           - slot_full
+          - slot_not_full
           - slot_started
+          - slot_not_started
           - slot_cancelled
+          - capacity_too_low
           - insufficient_credits
           - price_changed
           - cancel_window_closed
@@ -1792,6 +3020,18 @@ components:
       - isSelf
       - levelCode
       - levelName
+    StudentSlotInput:
+      type: object
+      properties:
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        slotId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+      required:
+      - slotId
+      - studentId
     TokenInput:
       type: object
       properties:
@@ -1840,6 +3080,51 @@ components:
           type: integer
       required:
       - unreadCount
+    WaitlistEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        studentId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        slotId:
+          type: string
+          pattern: ^[0-9]{1,18}$
+        slot:
+          $ref: '#/components/schemas/Slot'
+        state:
+          $ref: '#/components/schemas/WaitlistState'
+        position:
+          type: integer
+          nullable: true
+          description: From 1. Null unless Waiting.
+        offerExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - offerExpiresAt
+      - position
+      - slot
+      - slotId
+      - state
+      - studentId
+    WaitlistState:
+      enum:
+      - Waiting
+      - Offered
+      - Accepted
+      - Expired
+      - Left
+      - Cancelled
+      type: string
     WalletSaveLink:
       type: object
       properties:
