@@ -51,3 +51,7 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(thread_count) as executor:
         return list(executor.map(run_function, range(len(functions)), functions))
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
