@@ -7,7 +7,7 @@ from slopeday.billing.services.invoices import InvoiceLineInput, issue_invoice
 from slopeday.bookings.models import Booking, Charge, WaitlistState
 from slopeday.bookings.reminders.services import schedule_reminders
 from slopeday.bookings.services.idempotency import create_rows_once
-from slopeday.bookings.services.notifications import notify_booking_created
+from slopeday.bookings.services.notifications import notify_bookings_created
 from slopeday.bookings.services.quotes import BookingLine, Quote, QuoteLine, quote_bookings
 from slopeday.bookings.services.waitlist_offers import set_entry_state
 from slopeday.bookings.services.wording import format_lesson_label, format_start
@@ -18,34 +18,34 @@ from slopeday.lessons.models import Slot
 
 @run_in_transaction
 def create_bookings(
-    *, account: Account, lines: Sequence[BookingLine], idempotency_key: str | None = None
+    *,
+    account: Account,
+    lines: Sequence[BookingLine],
+    idempotency_key: str | None = None,
+    notify: bool = True,
 ) -> list[Booking]:
     """Book all of `lines` or none, with at most one invoice. The result has their order."""
     quote = quote_bookings(account=account, lines=lines, lock=True)
+
+    def create_rows() -> list[Booking]:
+        bookings = _book_quote(account, lines, quote)
+        if notify:
+            notify_bookings_created(bookings)
+        return bookings
+
     return create_rows_once(
         model=Booking,
         account=account,
         key=idempotency_key,
         payload=[asdict(line) for line in lines],
-        create_rows=lambda: _book_quote(account, lines, quote),
+        create_rows=create_rows,
     )
 
 
-def create_booking(
-    *, student: Student, slot: Slot, expected_charge: Charge | None = None
-) -> Booking:
-    line = BookingLine(student.pk, slot.pk, expected_charge)
-    [booking] = create_bookings(account=student.account, lines=[line])
-    return booking
-
-
-@run_in_transaction
-def create_booking_as_staff(
-    *, student: Student, slot: Slot, expected_charge: Charge | None = None
-) -> Booking:
-    """Book under the same rules as the app, and notify the account."""
-    booking = create_booking(student=student, slot=slot, expected_charge=expected_charge)
-    notify_booking_created(booking)
+def create_booking(*, student: Student, slot: Slot, notify: bool = True) -> Booking:
+    """Book one lesson. Staff book under the same rules as the app."""
+    line = BookingLine(student.pk, slot.pk)
+    [booking] = create_bookings(account=student.account, lines=[line], notify=notify)
     return booking
 
 

@@ -1,5 +1,3 @@
-"""Notifications of what the center did. The account's own actions cause none."""
-
 from collections import defaultdict
 from collections.abc import Sequence
 
@@ -20,23 +18,19 @@ from slopeday.notifications.models import NotificationKind
 from slopeday.notifications.services import create_notification
 
 
-def notify_booking_created(booking: Booking) -> None:
-    title = f"Lesson booked for {booking.student.first_name}"
-    _notify_account(
-        [booking], NotificationKind.BOOKING_CREATED, title, describe_new_booking(booking)
-    )
+def notify_bookings_created(bookings: Sequence[Booking]) -> None:
+    if len(bookings) == 1:
+        title, body = "Lesson booked", describe_new_booking(bookings[0])
+    else:
+        title, body = f"{len(bookings)} lessons booked", describe_bookings(bookings)
+    title = f"{title} for {join_student_names(bookings)}"
+    _notify_account(bookings, NotificationKind.BOOKING_CREATED, title, body)
 
 
-def notify_request_accepted(lesson_request: LessonRequest, booking: Booking) -> None:
-    student = booking.student
-    create_notification(
-        account=student.account,
-        kind=NotificationKind.REQUEST_ACCEPTED,
-        title=f"Request accepted for {student.first_name}",
-        body=describe_new_booking(booking),
-        student=student,
-        target_id=lesson_request.pk,
-    )
+def notify_request_accepted(booking: Booking) -> None:
+    title = f"Request accepted for {booking.student.first_name}"
+    body = describe_new_booking(booking)
+    _notify_account([booking], NotificationKind.REQUEST_ACCEPTED, title, body)
 
 
 def notify_request_declined(lesson_request: LessonRequest) -> None:

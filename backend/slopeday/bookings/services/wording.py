@@ -26,7 +26,8 @@ def join_sentences(*sentences: str) -> str:
 
 
 def join_student_names(bookings: Sequence[Booking]) -> str:
-    return get_text_list([booking.student.first_name for booking in bookings], "and")
+    names = {booking.student_id: booking.student.first_name for booking in bookings}
+    return get_text_list(list(names.values()), "and")
 
 
 def describe_lesson(slot: Slot) -> str:
