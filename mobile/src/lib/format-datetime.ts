@@ -3,12 +3,14 @@ import { countDaysBetween, getLocalDate, MINUTE_MS, parseWallClock } from "./dat
 const DATE_FORMATS = {
   day: "D",
   weekday: "ddd",
+  weekdayName: "dddd",
   month: "MMMM YYYY",
   short: "D MMM",
   shortWithYear: "D MMM YYYY",
   long: "D MMMM",
   longWithYear: "D MMMM YYYY",
   weekdayShort: "ddd D MMM",
+  weekdayShortWithYear: "ddd D MMM YYYY",
   weekdayLong: "dddd D MMMM",
 } as const;
 

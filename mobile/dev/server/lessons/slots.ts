@@ -17,7 +17,14 @@ export interface SlotOptions extends Partial<Omit<SlotRow, "id" | "start" | "end
 }
 
 export function buildSlot(id: string, options: SlotOptions = {}): SlotRow {
-  const { centerId = centerIds.alpenhorn, dayOffset = 3, time = "10:00", startsAt, durationMinutes = 120, ...fields } = options;
+  const {
+    centerId = centerIds.alpenhorn,
+    dayOffset = 3,
+    time = "10:00",
+    startsAt,
+    durationMinutes = 120,
+    ...fields
+  } = options;
   const { utcOffsetMinutes } = requireRow(createCenters().find((center) => center.id === centerId));
   const wallClock = parseWallClock(`${addDays(getToday(utcOffsetMinutes), dayOffset)}T${time}`);
   const start = startsAt ?? wallClock.valueOf() - utcOffsetMinutes * MINUTE_MS;

@@ -11,7 +11,15 @@ export interface SlotRow extends Omit<Slot, "levelName" | "freeSeatCount"> {
 
 export type BookingRow = Pick<
   Booking,
-  "id" | "studentId" | "slotId" | "state" | "createdAt" | "charge" | "invoiceId" | "cancellation" | "evaluation"
+  | "id"
+  | "studentId"
+  | "slotId"
+  | "state"
+  | "createdAt"
+  | "charge"
+  | "invoiceId"
+  | "cancellation"
+  | "evaluation"
 >;
 
 export interface LessonsState {

@@ -10,6 +10,7 @@ const VARIANTS = {
   padded: "rounded-card border border-border bg-card p-4",
   rows: "rounded-card border border-border bg-card px-4",
   inset: "rounded-input bg-background p-3.5",
+  insetRows: "rounded-input bg-background px-3.5",
 };
 
 interface CardProps extends Omit<ViewProps, "style"> {
@@ -30,14 +31,16 @@ function insertDividers(children: ReactNode): ReactNode {
 
 export function Card({ variant = "padded", className, children, ...props }: CardProps) {
   const { shadows } = useTheme();
+  const isInset = variant === "inset" || variant === "insetRows";
+  const hasRows = variant === "rows" || variant === "insetRows";
 
   return (
     <View
       className={clsx(VARIANTS[variant], className)}
-      style={variant === "inset" ? undefined : shadows.card}
+      style={isInset ? undefined : shadows.card}
       {...props}
     >
-      {variant === "rows" ? insertDividers(children) : children}
+      {hasRows ? insertDividers(children) : children}
     </View>
   );
 }

@@ -1,0 +1,10 @@
+import { DataScreen } from "@/components/query/data-screen";
+import { FamilySchedule } from "@/components/schedule/family-schedule";
+
+export default function ScheduleRoute() {
+  return (
+    <DataScreen title="Family schedule">
+      <FamilySchedule />
+    </DataScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import { View } from "react-native";
+
+import { GradientCard } from "@/components/ui/gradient-card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import type { Evaluation } from "@/types/api";
+
+export function NewLevelCard({ evaluation }: { evaluation: Evaluation }) {
+  const { previousLevelName, newLevelName } = evaluation;
+
+  return (
+    <GradientCard mountains="medium">
+      <View
+        accessible
+        aria-label={`New level reached: from ${previousLevelName} to ${newLevelName}`}
+      >
+        <Text variant="label">New level reached</Text>
+        <View className="mt-1 flex-row flex-wrap items-center gap-x-2.5">
+          <Text variant="heading" weight="medium">
+            {previousLevelName}
+          </Text>
+          <Icon icon={ArrowRight} />
+          <Text variant="title">{newLevelName}</Text>
+        </View>
+      </View>
+    </GradientCard>
+  );
+}

@@ -1,0 +1,31 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+
+import { readData } from "@/services/api/api-client";
+import { updateCachedBooking } from "@/services/cache/booking-cache";
+import { removeReminders } from "@/services/notifications/reminders";
+import type { Booking } from "@/types/api";
+
+import { useInvalidateBookings } from "./use-invalidate-bookings";
+import { useServices } from "./use-services";
+
+/** `canCancel` held when the booking was fetched; its deadline can have passed since. */
+export function isCancellable(booking: Booking, now: number): boolean {
+  return booking.canCancel && now <= Date.parse(booking.cancelDeadline);
+}
+
+export function useCancelBooking(bookingId: string) {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const invalidateBookings = useInvalidateBookings();
+  return useMutation({
+    mutationFn: () =>
+      readData(api.POST("/bookings/{id}/cancel", { params: { path: { id: bookingId } } })),
+    // Applies the result directly, since the refetch can fail on a weak signal.
+    onSuccess: (booking) => {
+      updateCachedBooking(queryClient, booking);
+      removeReminders(queryClient, (reminder) => reminder.bookingId === booking.id);
+    },
+    // A refusal or a lost reply also means that the cached booking may be outdated.
+    onSettled: () => void invalidateBookings(),
+  });
+}
