@@ -29,6 +29,8 @@ jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock
 jest.mock("react-native/Libraries/Modal/Modal", () => require("./mocks/modal"));
 jest.mock("expo-video", () => require("./mocks/expo-video"));
 jest.mock("expo-crypto", () => require("./mocks/expo-crypto").expoCryptoMock);
+jest.mock("expo-notifications", () => require("./mocks/expo-notifications"));
+jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
 
 // FlashList's own setup file is broken in 2.0.2. This viewport fits about 20 rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({

@@ -27,6 +27,11 @@ export async function showNotification(notification: PushNotification): Promise<
   await scheduleNotification(notification, { channelId: UPDATES_CHANNEL_ID });
 }
 
+/** Android fires an inexact alarm late, and reports its due time as the trigger's `value`. */
+function isOverdue({ trigger }: Notifications.NotificationRequest): boolean {
+  return trigger !== null && "value" in trigger && Number(trigger.value) <= Date.now();
+}
+
 /** Cancels only obsolete reminders, so that a background run that is cut short loses none. */
 export async function replaceReminders(reminders: ScheduledReminder[]): Promise<void> {
   const isGranted = (await getPermissionStatus()) === "granted";
@@ -37,7 +42,7 @@ export async function replaceReminders(reminders: ScheduledReminder[]): Promise<
 
   await Promise.all(
     scheduledRequests
-      .filter(({ identifier }) => !pendingIds.has(identifier))
+      .filter((request) => !pendingIds.has(request.identifier) && !isOverdue(request))
       .map(({ identifier }) => Notifications.cancelScheduledNotificationAsync(identifier)),
   );
   await Promise.all(
