@@ -34,6 +34,7 @@ HEADING = TextStyle(13, is_bold=True)
 STRONG = TextStyle(10, is_bold=True)
 BODY = TextStyle(10)
 DETAIL = TextStyle(9, MUTED_COLOR)
+FOOTER = TextStyle(8, MUTED_COLOR)
 LABEL = TextStyle(7.5, MUTED_COLOR, is_bold=True)
 
 
@@ -52,7 +53,8 @@ class Document(FPDF):
 
     def footer(self) -> None:
         self.set_y(-14)
-        with self.local_context(font_size_pt=8, text_color=MUTED_COLOR, text_mode=TextMode.FILL):
+        with self.local_context(text_color=FOOTER.color, text_mode=TextMode.FILL):
+            self._apply_font(FOOTER)
             self.cell(text=f"{self.title} · Page {self.page_no()} of {PAGE_COUNT_ALIAS}")
 
     def draw_text(
@@ -68,7 +70,7 @@ class Document(FPDF):
         if not text:
             return
         self.set_x(x)
-        self.set_font_size(style.size)
+        self._apply_font(style)
         self.set_text_color(style.color)
         # A stroke gives the bold weight, because instancing the variable font takes 5 s.
         self.text_mode = TextMode.FILL_STROKE if style.is_bold else TextMode.FILL
@@ -97,7 +99,7 @@ class Document(FPDF):
     def measure_text(self, text: str, style: TextStyle, *, width: float) -> float:
         if not text:
             return 0
-        self.set_font_size(style.size)
+        self._apply_font(style)
         height = self.multi_cell(
             width,
             style.line_height,
@@ -111,6 +113,10 @@ class Document(FPDF):
         """Start a new page unless a block of `height` fits on this one."""
         if self.will_page_break(height):
             self.add_page()
+
+    def _apply_font(self, style: TextStyle) -> None:
+        self.set_font("base", size=style.size)
+        self.set_char_spacing(style.size * 0.025 if style.is_bold else 0)
 
     def _prepare_text(self, text: str) -> str:
         return "".join(map(self._prepare_character, unicodedata.normalize("NFC", text)))

@@ -1,5 +1,5 @@
 from slopeday.billing.models import Invoice, InvoiceStatus, Payment
-from slopeday.centers.models import Center, Feature
+from slopeday.centers.models import Center
 from slopeday.common.dates import format_date
 from slopeday.common.money import format_money
 from slopeday.common.transactions import lock_row, run_in_transaction
@@ -61,8 +61,6 @@ def _describe_balance(invoice: Invoice) -> str:
 
 
 def _notify_account(invoice: Invoice, kind: NotificationKind, *, title: str, body: str) -> None:
-    # With the feature disabled only staff see invoices.
-    if invoice.center.has_feature(Feature.INVOICES):
-        create_notification(
-            account=invoice.account, kind=kind, title=title, body=body, target_id=invoice.pk
-        )
+    create_notification(
+        account=invoice.account, kind=kind, title=title, body=body, target_id=invoice.pk
+    )
