@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from slopeday.office.site import office_site
+
+urlpatterns = [path("", office_site.urls)]

@@ -1,0 +1,24 @@
+"""Escaped HTML fragments for list columns and templates."""
+
+from typing import Literal
+
+from django.utils.html import format_html
+from django.utils.safestring import SafeString
+
+Tone = Literal["neutral", "primary", "success", "warning", "danger", "info"]
+
+
+def render_badge(label: str, tone: Tone) -> SafeString:
+    return format_html('<span class="badge tone-{}">{}</span>', tone, label)
+
+
+def render_two_lines(title: object, subtitle: object) -> SafeString:
+    return format_html(
+        '<span class="row-title">{}</span><span class="row-subtitle">{}</span>', title, subtitle
+    )
+
+
+def format_count(count: int, singular: str, plural: str | None = None) -> str:
+    """Return "1 credit" or "1,200 credits"."""
+    noun = singular if count == 1 else plural or f"{singular}s"
+    return f"{count:,} {noun}"

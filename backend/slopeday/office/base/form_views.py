@@ -1,0 +1,90 @@
+from collections.abc import Mapping
+from dataclasses import dataclass
+from typing import Any
+from uuid import uuid4
+
+from django.contrib import messages
+from django.core.cache import cache
+from django.db.models import Model
+from django.forms import BaseForm
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect
+from django.views.generic import FormView
+
+from slopeday.common.errors import ErrorCode, ServiceError
+from slopeday.office.base.forms import CenterForm, CenterFormMixin
+from slopeday.office.base.history import record_history
+from slopeday.office.base.views import PageView
+
+SUBMISSION_TIMEOUT_SECONDS = 24 * 60 * 60
+
+
+@dataclass(frozen=True)
+class ServiceResult:
+    """What staff read and where they go after a save, and the row whose history records it."""
+
+    message: str
+    url: str
+    changed_object: Model | None = None
+
+
+class ServiceFormView(PageView, FormView[Any]):
+    """A form that calls a service. With the default `form_class`, it is a confirmation page.
+
+    A ServiceError shows above the form, with the input kept: `error_messages[code]` if present,
+    otherwise the code's label.
+    """
+
+    template_name = "office/form.html"
+    form_class: type[BaseForm] = CenterForm
+    description = ""
+    submit_label = "Save"
+    is_destructive = False
+    history_text = ""
+    error_messages: Mapping[ErrorCode, str] = {}
+    # The fields that a link may fill in through the query string.
+    prefilled_fields: list[str] = []
+
+    def call_service(self, form: Any) -> ServiceResult:
+        raise NotImplementedError
+
+    def get_description(self) -> str:
+        return self.description
+
+    def get_initial(self) -> dict[str, Any]:
+        query = self.request.GET
+        return {name: query[name] for name in self.prefilled_fields if name in query}
+
+    def get_form_kwargs(self) -> dict[str, Any]:
+        kwargs = super().get_form_kwargs()
+        if issubclass(self.get_form_class(), CenterFormMixin):
+            kwargs["center"] = self.center
+        return kwargs
+
+    def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
+        return super().get_context_data(submission_id=uuid4(), **kwargs)
+
+    def post(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
+        # A double tap or a resent request must not record a payment twice. While Redis is down,
+        # `add` returns None and the form is accepted.
+        submission_id = request.POST.get("submission_id") or uuid4()
+        cache_key = f"office-submission:{self.staff_user.pk}:{submission_id}"
+        if cache.add(cache_key, True, SUBMISSION_TIMEOUT_SECONDS) is False:
+            messages.info(request, "This was already sent, so it wasn’t saved a second time.")
+            return redirect(self.get_back_url() or "admin:index")
+        return super().post(request, *args, **kwargs)
+
+    def form_valid(self, form: Any) -> HttpResponse:
+        try:
+            result = self.call_service(form)
+        except ServiceError as error:
+            form.add_error(None, self.error_messages.get(error.code, f"{error.code.label}."))
+            return self.form_invalid(form)
+        if result.changed_object:
+            record_history(
+                instances=[result.changed_object],
+                staff_user=self.staff_user,
+                text=self.history_text,
+            )
+        messages.success(self.request, result.message)
+        return redirect(result.url)

@@ -1,0 +1,1 @@
+{# Replaces Unfold's command palette, whose search page has no route on this site. #}
