@@ -1,6 +1,6 @@
 import logging
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from celery import shared_task
 from django.db import transaction
@@ -8,21 +8,18 @@ from django.utils import timezone
 
 from slopeday.centers.emails import EmailButton, send_center_email
 from slopeday.centers.models import QueuedEmail
+from slopeday.common.task_locks import drain_exclusively
 
 logger = logging.getLogger(__name__)
 
-BATCH_SIZE = 20
+MIN_PERMANENT_SMTP_CODE = 500
 RETRY_DELAY = timedelta(minutes=1)
 RETRY_PERIOD = timedelta(days=3)
 
 
 @shared_task
 def send_queued_emails() -> None:
-    """Send one batch and requeue, so that a bulk invitation does not occupy a worker for hours."""
-    for _ in range(BATCH_SIZE):
-        if not _send_next_email():
-            return
-    send_queued_emails.delay()
+    drain_exclusively(queue_name="email", process_next=_send_next_email)
 
 
 @transaction.atomic
@@ -42,13 +39,19 @@ def _send_next_email() -> bool:
             paragraphs=email.paragraphs,
             button=EmailButton(email.button_label, email.button_url) if email.button_url else None,
         )
-    except (SMTPRecipientsRefused, ValueError):
-        logger.warning("Queued e-mail %s has an undeliverable recipient.", email.pk)
-    except OSError as error:
-        logger.warning("Sending queued e-mail %s failed: %s", email.pk, error)
-        if now < email.created_at + RETRY_PERIOD:
+    except (OSError, ValueError) as error:
+        # The exception's text can hold the recipient's address.
+        logger.warning("Sending queued e-mail %s failed: %s", email.pk, type(error).__name__)
+        if _is_retryable(error) and now < email.created_at + RETRY_PERIOD:
             email.due_at = now + RETRY_DELAY
             email.save(update_fields=["due_at"])
-            return False
+            # A refusal of this e-mail must not hold up the others.
+            return isinstance(error, SMTPRecipientsRefused | SMTPDataError)
     email.delete()
     return True
+
+
+def _is_retryable(error: OSError | ValueError) -> bool:
+    if isinstance(error, SMTPRecipientsRefused):
+        return any(code < MIN_PERMANENT_SMTP_CODE for code, _ in error.recipients.values())
+    return isinstance(error, OSError)

@@ -1,5 +1,4 @@
 from django.utils import timezone
-from django.utils.text import Truncator
 
 from slopeday.accounts.models import Account, DeviceSession, Student
 from slopeday.common.transactions import run_in_transaction
@@ -37,7 +36,7 @@ def create_notification(
     notification = Notification(
         account=account,
         kind=kind,
-        title=Truncator(title).chars(MAX_TITLE_LENGTH),
+        title=title[:MAX_TITLE_LENGTH],
         body=body,
         student=student,
         target_id=target_id,

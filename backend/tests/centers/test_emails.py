@@ -1,5 +1,5 @@
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 from unittest.mock import patch
 
 from django.utils import timezone
@@ -54,6 +54,23 @@ def test_refused_recipient_is_not_retried(center):
     send_with_mail_error(SMTPRecipientsRefused({"anna@example.com": (550, b"No such user")}))
 
     assert not QueuedEmail.objects.exists()
+
+
+def test_greylisted_recipient_is_retried(center):
+    queue_email(center)
+
+    send_with_mail_error(SMTPRecipientsRefused({"anna@example.com": (450, b"Try again later")}))
+
+    assert QueuedEmail.objects.exists()
+
+
+def test_deferred_email_does_not_delay_the_next(center):
+    queue_email(center, "Accepted")
+    queue_email(center, "Deferred")
+
+    send_with_mail_error([SMTPDataError(451, b"Try again later"), 1])
+
+    assert QueuedEmail.objects.get().subject == "Deferred"
 
 
 def test_markup_in_a_paragraph_stays_text(center, mailoutbox):
