@@ -1,3 +1,1 @@
-export default function WalletRoute(): null {
-  return null;
-}
+export { WalletOverview as default } from "@/components/billing/wallet-overview";

@@ -1,0 +1,5 @@
+import type { RentalCard } from "@/types/api";
+
+export function hasRentalEnded({ state }: RentalCard): boolean {
+  return state === "Expired" || state === "Returned";
+}
