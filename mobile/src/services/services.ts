@@ -5,8 +5,10 @@ import {
   createNotificationServices,
   type NotificationServices,
 } from "./notifications/notification-services";
+import { createSocketClient, type SocketClient } from "./socket/socket-client";
 
 export interface Services extends CoreServices {
+  socket: SocketClient;
   messaging: MessagingServices;
   notifications: NotificationServices;
 }
@@ -14,9 +16,11 @@ export interface Services extends CoreServices {
 /** One call per app launch. */
 export function createServices(gateways: Gateways): Services {
   const core = createCoreServices(gateways);
+  const socket = createSocketClient(core);
   return {
     ...core,
-    messaging: createMessagingServices(core),
+    socket,
+    messaging: createMessagingServices(core, socket),
     notifications: createNotificationServices(core),
   };
 }

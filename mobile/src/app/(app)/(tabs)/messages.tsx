@@ -1,3 +1,1 @@
-export default function MessagesRoute(): null {
-  return null;
-}
+export { MessagesScreen as default } from "@/components/messages/messages-screen";
