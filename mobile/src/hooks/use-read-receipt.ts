@@ -1,11 +1,12 @@
-import { focusManager, useMutation } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 
 import { queryRoots } from "@/services/cache/query-roots";
 import { UNREAD_QUERY_KEY } from "@/services/messaging/thread-pages";
 import type { Message } from "@/types/api";
 
+import { useIsForeground } from "./use-is-foreground";
 import { useInvalidate } from "./use-refresh";
 import { useServices } from "./use-services";
 import { useSocketConnected } from "./use-socket-connected";
@@ -15,7 +16,7 @@ export function useReadReceipt(messages: Message[]): void {
   const { api, queryClient } = useServices();
   const invalidate = useInvalidate();
   const isScreenFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   // A dependency only so that a reconnect repeats a receipt that failed.
   const isConnected = useSocketConnected();
   const upToSequence = messages.find(({ fromStaff, readAt }) => fromStaff && !readAt)?.sequence;
@@ -34,8 +35,4 @@ export function useReadReceipt(messages: Message[]): void {
       sendReceipt({ upToSequence });
     }
   }, [sendReceipt, upToSequence, isScreenFocused, isForeground, isConnected]);
-}
-
-function subscribeToFocus(onChange: () => void): () => void {
-  return focusManager.subscribe(onChange);
 }

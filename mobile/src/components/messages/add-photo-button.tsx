@@ -1,7 +1,6 @@
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import { type ReactElement, useState } from "react";
-import { Keyboard } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
@@ -31,7 +30,6 @@ export function AddPhotoButton(): ReactElement {
   const [failure, setFailure] = useState<PhotoFailure | null>(null);
 
   function openSheet(shownFailure: PhotoFailure | null): void {
-    Keyboard.dismiss();
     setFailure(shownFailure);
     setSource(null);
     setIsSheetVisible(true);

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { InlineNotice } from "@/components/ui/inline-notice";
 import { Text } from "@/components/ui/text";
 import { useNetworkOnline } from "@/hooks/use-connection";
-import { useShareAttachment } from "@/hooks/use-share-attachment";
+import { useShareFile } from "@/hooks/use-share-file";
 import { formatDateTime } from "@/lib/format-datetime";
 import { joinDetails } from "@/lib/text";
 import type { Attachment, Message } from "@/types/api";
@@ -17,7 +17,8 @@ interface ViewerFooterProps {
 }
 
 export function ViewerFooter({ message, attachment }: ViewerFooterProps): ReactElement {
-  const sharing = useShareAttachment(attachment);
+  const { url, fileName, contentType, kind } = attachment;
+  const sharing = useShareFile({ path: url, fileName, mimeType: contentType, title: `Share ${kind}` });
   const isOnline = useNetworkOnline();
   return (
     <>
@@ -33,7 +34,7 @@ export function ViewerFooter({ message, attachment }: ViewerFooterProps): ReactE
       {sharing.isError && (
         <InlineNotice
           tone="danger"
-          title={`Couldn’t share the ${attachment.kind}`}
+          title={`Couldn’t share the ${kind}`}
           message="Check your signal and try again."
         />
       )}
