@@ -2,6 +2,7 @@ from django.db import models
 from django.utils import timezone
 
 from slopeday.accounts.models import StaffUser
+from slopeday.centers.models import Center
 
 
 class HistoryEntry(models.Model):
@@ -21,3 +22,12 @@ class HistoryEntry(models.Model):
 
     def __str__(self) -> str:
         return self.text
+
+
+class ImportLock(models.Model):
+    """Serializes a center's imports. Locking the center's own row would block its invoices."""
+
+    center = models.OneToOneField(Center, models.CASCADE, primary_key=True, related_name="+")
+
+    def __str__(self) -> str:
+        return f"Import lock of center {self.pk}"

@@ -10,16 +10,12 @@ from slopeday.centers.models import Center
 from slopeday.office.base.scoping import filter_by_center, get_center
 
 
-class ConditionFilter(admin.SimpleListFilter):
+class ChipFilter(admin.SimpleListFilter):
     """A row of chips. The first of `labels` is selected until staff choose another."""
 
     title = "status"
     parameter_name = "status"
     labels: dict[str, str]
-
-    def build_conditions(self, center: Center) -> dict[str, Q]:
-        """Return the condition for each key of `labels`."""
-        raise NotImplementedError
 
     def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
         return list(self.labels.items())
@@ -31,6 +27,12 @@ class ConditionFilter(admin.SimpleListFilter):
     def choices(self, changelist: ChangeList) -> Iterator[Any]:
         _stock_all_choice, *choices = super().choices(changelist)
         return iter(choices)
+
+
+class ConditionFilter(ChipFilter):
+    def build_conditions(self, center: Center) -> dict[str, Q]:
+        """Return the condition for each key of `labels`."""
+        raise NotImplementedError
 
     def queryset(self, request: HttpRequest, queryset: QuerySet[Any]) -> QuerySet[Any]:
         return queryset.filter(self.build_conditions(get_center(request))[self.value()])

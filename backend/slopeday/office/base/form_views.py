@@ -14,7 +14,9 @@ from django.views.generic import FormView
 from slopeday.common.errors import ErrorCode, ServiceError
 from slopeday.office.base.forms import CenterForm, CenterFormMixin
 from slopeday.office.base.history import record_history
-from slopeday.office.base.views import PageView
+from slopeday.office.base.links import get_object_url
+from slopeday.office.base.scoping import ModelT
+from slopeday.office.base.views import ObjectMixin, PageView
 
 SUBMISSION_TIMEOUT_SECONDS = 24 * 60 * 60
 
@@ -88,3 +90,16 @@ class ServiceFormView(PageView, FormView[Any]):
             )
         messages.success(self.request, result.message)
         return redirect(result.url)
+
+
+class ObjectFormView(ObjectMixin[ModelT], ServiceFormView):
+    """A form that changes one row and returns to that row's page."""
+
+    def get_subtitle(self) -> str:
+        return str(self.object)
+
+    def get_back_url(self) -> str:
+        return get_object_url(self.object)
+
+    def build_result(self, message: str) -> ServiceResult:
+        return ServiceResult(message, self.get_back_url(), self.object)

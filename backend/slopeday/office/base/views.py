@@ -4,11 +4,12 @@ from typing import Any, Generic
 from django.db.models import QuerySet
 from django.http import Http404, HttpRequest, HttpResponseBase
 from django.shortcuts import get_object_or_404
+from django.utils.timezone import localdate
 from django.views.generic import TemplateView, View
 
 from slopeday.accounts.models import StaffUser
 from slopeday.centers.models import Center
-from slopeday.office.base.links import HeaderButton
+from slopeday.office.base.links import HeaderButton, get_list_url
 from slopeday.office.base.scoping import ModelT, filter_by_center, get_center, get_staff_user
 from slopeday.office.site import office_site
 
@@ -70,5 +71,16 @@ class PageView(OfficeView, TemplateView):
             "subtitle": self.get_subtitle(),
             "back_url": self.get_back_url(),
             "header_buttons": self.get_header_buttons(),
+            "local_date": localdate(),
             **super().get_context_data(**kwargs),
         }
+
+
+class ObjectPageView(ObjectMixin[ModelT], PageView):
+    """The page that a row of a list opens."""
+
+    def get_title(self) -> str:
+        return str(self.object)
+
+    def get_back_url(self) -> str:
+        return get_list_url(self.queryset.model)

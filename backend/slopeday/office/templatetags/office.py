@@ -8,12 +8,17 @@ from django.utils import timezone
 
 from slopeday.common.dates import format_date, format_local_datetime
 from slopeday.common.money import format_money
+from slopeday.office.base import badges
 from slopeday.office.base.display import format_count
 from slopeday.office.base.history import list_history
 from slopeday.office.base.links import get_object_url
 
 register = template.Library()
 
+register.filter("account_badge", badges.render_account_badge)
+register.filter("invoice_badge", badges.render_invoice_badge)
+register.filter("punch_card_badge", badges.render_punch_card_badge)
+register.filter("rental_card_badge", badges.render_rental_card_badge)
 register.filter("count_of", format_count)
 register.filter("long_date", format_date)
 register.filter("money", format_money)

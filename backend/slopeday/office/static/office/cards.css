@@ -2,6 +2,7 @@
 .padded { padding: 24px; }
 .gradient-card { padding: 24px; border-radius: 20px; background: url("peaks.svg") right bottom / 160px no-repeat, var(--card-gradient); color: var(--on-solid); }
 .section-label { display: flex; align-items: center; justify-content: space-between; gap: 16px; min-height: 24px; margin-bottom: 8px; color: var(--muted); font-size: 0.75rem; font-weight: 700; letter-spacing: 0.08em; text-transform: uppercase; }
+.section-label > :first-child { margin-right: auto; }
 .section-label .text-link { margin-block: -10px; }
 .gradient-card .section-label { color: inherit; }
 .figure { font-size: 2.375rem; font-weight: 700; line-height: 1.15; }
@@ -21,6 +22,7 @@ a.row-text::after { content: ""; position: absolute; inset: 0; }
 .icon-tile { border-radius: 12px; }
 .logo-tile { width: 56px; height: 56px; border-radius: 16px; object-fit: contain; }
 .notice { display: flex; gap: 10px; padding: 12px 16px; border-radius: 14px; font-weight: 500; overflow-wrap: anywhere; }
+.request-status:not(.htmx-request), .stack:empty { display: none; }
 .empty-state { display: grid; justify-items: center; gap: 6px; padding: 56px 24px; text-align: center; }
 .empty-state h2 { margin-top: 12px; font-size: 1.25rem; font-weight: 700; }
 .empty-state .button { margin-top: 12px; }

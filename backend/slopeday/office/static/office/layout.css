@@ -5,7 +5,7 @@
 .page-heading { flex: 1 1 200px; }
 .stack { display: flex; flex-direction: column; gap: 20px; min-width: 0; }
 .columns { display: grid; grid-template-columns: minmax(0, 1fr); align-items: start; gap: 20px 24px; }
-@container (width >= 820px) { .columns { grid-template-columns: minmax(0, 3fr) minmax(0, 2fr); } }
+@container (width >= 820px) { .columns { grid-template-columns: minmax(0, 3fr) minmax(0, 2fr); } .columns-equal { grid-template-columns: repeat(2, minmax(0, 1fr)); } }
 
 .sidebar { position: sticky; top: 0; display: flex; flex: none; flex-direction: column; width: 256px; height: 100dvh; border-right: 1px solid var(--border); background: var(--card); }
 .sidebar nav { flex: 1; overflow-y: auto; padding: 2px 12px 8px; scrollbar-width: thin; }

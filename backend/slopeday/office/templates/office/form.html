@@ -29,11 +29,13 @@
       {% endfor %}
     {% endblock %}
     {% block after_fields %}{% endblock %}
-    <div class="button-row form-buttons">
-      {% block buttons %}
-        <button class="button {{ view.is_destructive|yesno:'button-danger,button-primary' }}">{{ view.submit_label }}</button>
-      {% endblock %}
-      {% if back_url %}<a class="button" href="{{ back_url }}">Go back</a>{% endif %}
-    </div>
+    {% block footer %}
+      <div class="button-row form-buttons">
+        {% block buttons %}
+          <button class="button {{ view.is_destructive|yesno:'button-danger,button-primary' }}">{{ view.submit_label }}</button>
+        {% endblock %}
+        {% if back_url %}<a class="button" href="{{ back_url }}">Go back</a>{% endif %}
+      </div>
+    {% endblock %}
   </form>
 {% endblock %}

@@ -22,20 +22,22 @@
       {% for spec in cl.filter_specs %}{% admin_list_filter cl spec %}{% endfor %}
     </div>
   {% endif %}
-  {% if cl.result_count %}
-    <form id="changelist-form" method="post" x-data="{ changeListWidth: 0 }" x-resize="changeListWidth = $width">
-      {% csrf_token %}
-      <div class="card result-card">{% unfold_result_list cl %}</div>
-      {% if action_form %}<div class="selection-bar">{% admin_actions %}</div>{% endif %}
-    </form>
-    <nav class="pagination" aria-label="Pages">
-      <span class="muted">{{ cl.result_count|count_of:"result" }}{% if cl.multi_page %} · page {{ cl.page_num }} of {{ cl.paginator.num_pages }}{% endif %}</span>
-      {% if cl.multi_page and cl.page_num > 1 %}<a class="button" href="{% querystring p=cl.page_num|add:-1 %}">Previous</a>{% endif %}
-      {% if cl.multi_page and cl.page_num < cl.paginator.num_pages %}<a class="button" href="{% querystring p=cl.page_num|add:1 %}">Next</a>{% endif %}
-    </nav>
-  {% elif cl.params %}
-    {% include "office/parts/empty_state.html" with heading="Nothing matches" message="Try other words or another filter." link_url=request.path link_label="Clear search and filters" %}
-  {% else %}
-    {% include "office/parts/empty_state.html" with heading=cl.model_admin.empty_title message=cl.model_admin.empty_message %}
-  {% endif %}
+  <div class="stack" id="results">
+    {% if cl.result_count %}
+      <form id="changelist-form" method="post" x-data="{ changeListWidth: 0 }" x-resize="changeListWidth = $width">
+        {% csrf_token %}
+        <div class="card result-card">{% unfold_result_list cl %}</div>
+        {% if action_form %}<div class="selection-bar">{% admin_actions %}</div>{% endif %}
+      </form>
+      <nav class="pagination" aria-label="Pages">
+        <span class="muted">{{ cl.result_count|count_of:"result" }}{% if cl.multi_page %} · page {{ cl.page_num }} of {{ cl.paginator.num_pages }}{% endif %}</span>
+        {% if cl.multi_page and cl.page_num > 1 %}<a class="button" href="{% querystring p=cl.page_num|add:-1 %}">Previous</a>{% endif %}
+        {% if cl.multi_page and cl.page_num < cl.paginator.num_pages %}<a class="button" href="{% querystring p=cl.page_num|add:1 %}">Next</a>{% endif %}
+      </nav>
+    {% elif cl.params %}
+      {% include "office/parts/empty_state.html" with heading="Nothing matches" message="Try other words or another filter." link_url=request.path link_label="Clear search and filters" %}
+    {% else %}
+      {% include "office/parts/empty_state.html" with heading=cl.model_admin.empty_title message=cl.model_admin.empty_message %}
+    {% endif %}
+  </div>
 {% endblock %}

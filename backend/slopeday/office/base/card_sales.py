@@ -1,0 +1,63 @@
+"""What issuing a punch card and a rental card share: the student, and an invoice for the price."""
+
+from contextlib import suppress
+from typing import Any
+
+from django import forms
+from django.core.exceptions import ValidationError
+from django.db.models import Model
+
+from slopeday.billing.models import Invoice
+from slopeday.billing.services.invoices import InvoiceLineInput, issue_invoice
+from slopeday.common.transactions import run_in_transaction
+from slopeday.office.base.fields import MoneyField
+from slopeday.office.base.form_views import ServiceFormView, ServiceResult
+from slopeday.office.base.forms import CenterForm
+from slopeday.office.base.links import get_object_url
+from slopeday.office.base.lookups import StudentField
+
+
+class CardSaleForm(CenterForm):
+    student = StudentField()
+    price_cents = MoneyField(
+        label="Price",
+        required=False,
+        min_cents=0,
+        help_text="With a price, the family also gets an invoice.",
+    )
+
+    def offer_family_students(self, account_id: str) -> None:
+        """Replace the search with a button for each student of the account, if it exists."""
+        with suppress(ValidationError):
+            account = forms.ModelChoiceField(self.center.accounts.all()).clean(account_id)
+            students = account.students.all()
+            self.fields["student"] = forms.ModelChoiceField(students, widget=forms.RadioSelect)
+
+
+class CardSaleView(ServiceFormView):
+    submit_label = "Issue card"
+    history_text = "Issued the card"
+
+    def issue_card(self, **values: Any) -> Model:
+        raise NotImplementedError
+
+    def get_form(self, form_class: Any = None) -> CardSaleForm:
+        form: CardSaleForm = super().get_form(form_class)
+        form.offer_family_students(self.request.GET.get("account", ""))
+        return form
+
+    def call_service(self, form: CardSaleForm) -> ServiceResult:
+        card, invoice = self._issue_card_and_invoice(**form.cleaned_data)
+        message = f"Card and invoice {invoice} issued." if invoice else "Card issued."
+        return ServiceResult(message, get_object_url(card), card)
+
+    @run_in_transaction
+    def _issue_card_and_invoice(
+        self, *, price_cents: int | None, **values: Any
+    ) -> tuple[Model, Invoice | None]:
+        card = self.issue_card(**values)
+        if not price_cents:
+            return card, None
+        student = values["student"]
+        line = InvoiceLineInput(str(card), student.first_name, price_cents)
+        return card, issue_invoice(account=student.account, lines=[line])

@@ -1,0 +1,52 @@
+"""Turns an uploaded CSV or XLSX file into rows of raw cells, with bounded work."""
+
+import csv
+from collections.abc import Iterator, Sequence
+from io import BytesIO, StringIO
+from zipfile import ZipFile
+
+import charset_normalizer
+from django.core.exceptions import ValidationError
+from openpyxl import load_workbook
+
+RawRows = Iterator[Sequence[object]]
+
+MAX_FILE_BYTES = 10 * 1024 * 1024
+MAX_INFLATED_BYTES = 40 * 1024 * 1024
+MAX_COLUMN_COUNT = 100
+MAX_XLSX_ROW_NUMBER = 1_048_576
+ZIP_SIGNATURE = b"PK\x03\x04"
+CSV_DELIMITERS = ",;\t|"
+# What Excel saves as "CSV UTF-8", "Unicode Text" and, in Western locales, "CSV".
+CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+TOO_LARGE_MESSAGE = "This file is too large. Split it, or remove the columns that you don’t need."
+UNREADABLE_MESSAGE = "This file can’t be read. Save it as Excel (.xlsx) or as CSV UTF-8."
+
+
+def read_candidate_tables(content: bytes) -> list[RawRows]:
+    """Return each visible sheet of a workbook, or the CSV text split by each usual delimiter."""
+    if content.startswith(ZIP_SIGNATURE):
+        return _read_sheets(content)
+    decoded = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS).best()
+    if decoded is None:
+        raise ValidationError(UNREADABLE_MESSAGE)
+    return [
+        csv.reader(StringIO(str(decoded), newline=""), delimiter=delimiter, skipinitialspace=True)
+        for delimiter in CSV_DELIMITERS
+    ]
+
+
+def _read_sheets(content: bytes) -> list[RawRows]:
+    # ZipFile never inflates a member beyond the size that it declares.
+    if (
+        sum(member.file_size for member in ZipFile(BytesIO(content)).infolist())
+        > MAX_INFLATED_BYTES
+    ):
+        raise ValidationError(TOO_LARGE_MESSAGE)
+    workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
+    # Explicit bounds, because a sheet's declared dimensions can be wrong in either direction.
+    return [
+        sheet.iter_rows(max_row=MAX_XLSX_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True)
+        for sheet in workbook.worksheets
+        if sheet.sheet_state == "visible"
+    ]

@@ -1,0 +1,2 @@
+{% include "office/inbox/messages.html" %}
+{% include "office/inbox/cursor.html" %}
