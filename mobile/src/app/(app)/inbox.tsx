@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+
+import { Inbox } from "@/components/notifications/inbox";
+
+export default function InboxRoute(): ReactElement {
+  return <Inbox />;
+}

@@ -1,0 +1,48 @@
+import { usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+import { showToast } from "@/components/ui/toast";
+import { usePushPermissionStatus } from "@/hooks/use-push-permission";
+import { useInvalidate } from "@/hooks/use-refresh";
+import { useIsRelayed } from "@/hooks/use-reminders";
+import { useServices } from "@/hooks/use-services";
+import { queryRoots } from "@/services/cache/query-roots";
+import { AFFECTED_QUERY_ROOTS } from "@/services/notifications/affected-query-roots";
+import type { NotificationKind, NotificationNewEvent } from "@/types/api";
+
+/** The screens that show an event themselves: the Booked sheet and the thread. */
+const SILENT_PATHNAMES: Partial<Record<NotificationKind, string[]>> = {
+  booking_created: ["/book", "/bookings"],
+  invoice_issued: ["/book", "/bookings"],
+  message_received: ["/messages"],
+};
+
+/** Refreshes the data that a `notification.new` socket event concerns, and alerts the user. */
+export function useLiveNotifications(): void {
+  const { gateways, socket } = useServices();
+  const invalidate = useInvalidate();
+  const permissionStatus = usePushPermissionStatus();
+  const isRelayed = useIsRelayed();
+  const pathname = usePathname();
+
+  const handleEvent = useEffectEvent(({ notification, shouldAlert }: NotificationNewEvent) => {
+    const { id, kind, title, body } = notification;
+    void invalidate(queryRoots.notifications, ...AFFECTED_QUERY_ROOTS[kind]);
+    if (!shouldAlert || SILENT_PATHNAMES[kind]?.includes(pathname)) {
+      return;
+    }
+    if (permissionStatus !== "granted") {
+      showToast(title, "info");
+    } else if (!isRelayed && kind !== "reminder") {
+      void gateways.push.showNotification({ id, title, body, data: notification });
+    }
+  });
+
+  // Events are not replayed after a disconnect.
+  const handleConnect = useEffectEvent(() => {
+    void invalidate(queryRoots.notifications, queryRoots.reminders);
+  });
+
+  useEffect(() => socket.subscribe("notification.new", (event) => handleEvent(event)), [socket]);
+  useEffect(() => socket.subscribeToConnect(() => handleConnect()), [socket]);
+}
