@@ -118,7 +118,7 @@ CACHES: dict[str, dict[str, Any]] = {
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "BACKEND": "slopeday.messaging.chat.channel_layer.CancellableChannelLayer",
         "CONFIG": {
             "hosts": [
                 {

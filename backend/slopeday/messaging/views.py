@@ -7,7 +7,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import ScopedRateThrottle
+from rest_framework.throttling import UserRateThrottle
 
 from slopeday.accounts.api import AccountAPIView
 from slopeday.centers.models import Feature
@@ -30,6 +30,10 @@ from slopeday.messaging.serializers import (
 from slopeday.messaging.services import mark_read_by_account
 
 MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
+
+
+class UploadRateThrottle(UserRateThrottle):
+    scope = "upload"
 
 
 class ChatAPIView(AccountAPIView):
@@ -71,8 +75,7 @@ class MessageReadView(ChatAPIView):
 
 class AttachmentUploadView(ChatAPIView):
     parser_classes = [MultiPartParser]
-    throttle_classes = [ScopedRateThrottle]
-    throttle_scope = "upload"
+    throttle_classes = [UploadRateThrottle]
 
     @extend_schema(
         operation_id="createAttachment",

@@ -3,11 +3,11 @@ import logging
 from datetime import datetime
 from enum import IntEnum
 from typing import Any
+from urllib.parse import parse_qsl
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from django.db import InterfaceError, OperationalError
-from django.http import QueryDict
 from django.utils import timezone
 from redis import RedisError
 
@@ -104,7 +104,7 @@ class ChatConsumer(AsyncJsonWebsocketConsumer):
         return answer_frame(account=self.authorize_account(), text=text)
 
     def authenticate_token(self) -> AccessGrant:
-        query = QueryDict(self.scope["query_string"])
+        query = dict(parse_qsl(self.scope["query_string"].decode("latin-1")))
         return authenticate_access_token(query.get("token", ""))
 
     def authorize_account(self) -> Account:

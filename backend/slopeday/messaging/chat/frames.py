@@ -84,5 +84,11 @@ def _store_message(account: Account, frame: dict[str, Any]) -> dict[str, Any]:
     serializer = MessageSendEventSerializer(data=frame)
     if not serializer.is_valid():
         raise InvalidInputError(ErrorCode.INVALID, format_validation_errors(serializer.errors))
-    message = send_account_message(account=account, **serializer.validated_data)
+    fields = serializer.validated_data
+    message = send_account_message(
+        account=account,
+        client_id=fields["client_id"],
+        text=fields["text"],
+        attachment_id=fields.get("attachment_id"),
+    )
     return dict(MessageAckEventSerializer(message, context={"center": account.center}).data)

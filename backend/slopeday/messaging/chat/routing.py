@@ -1,10 +1,14 @@
+from typing import Any
+
 from channels.routing import URLRouter
 from channels.security.websocket import WebsocketDenier
-from django.urls import path, re_path
+from django.urls import re_path
 
 from slopeday.messaging.chat.consumer import ChatConsumer
 
+# Any, because Django's stubs admit only HTTP views in a URL pattern.
+APPLICATIONS: dict[str, Any] = {r"^chat\Z": ChatConsumer.as_asgi(), "": WebsocketDenier.as_asgi()}
+ROUTES: list[Any] = [re_path(pattern, application) for pattern, application in APPLICATIONS.items()]
+
 # No Origin check: the token is the only credential, and no browser sends it unasked.
-socket_router = URLRouter(
-    [path("chat", ChatConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
-)
+socket_router = URLRouter(ROUTES)
