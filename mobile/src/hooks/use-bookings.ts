@@ -1,44 +1,71 @@
-import { queryOptions, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { useLayoutEffect } from "react";
 
-import { readData, type ApiClient } from "@/services/api/api-client";
+import { type ApiClient, readData } from "@/services/api/api-client";
 import { findCachedBooking } from "@/services/cache/booking-cache";
 import { queryRoots } from "@/services/cache/query-roots";
+import type { Booking } from "@/types/api";
 
-import { createPagedQueryOptions } from "./paged-query-options";
+import { createPagedQueryOptions, type PagedQueryOptions } from "./paged-query-options";
 import { useServices } from "./use-services";
 
-export type BookingPeriod = "upcoming" | "completed" | "all";
+type BookingPeriod = "upcoming" | "completed" | "all";
 
-export function createBookingsOptions(api: ApiClient, studentId: string, period: BookingPeriod) {
+function getDetailKey(bookingId: string): string[] {
+  return [queryRoots.bookings, "detail", bookingId];
+}
+
+export function createBookingsOptions(
+  api: ApiClient,
+  studentId: string,
+  period: BookingPeriod,
+): PagedQueryOptions<Booking> {
   return createPagedQueryOptions([queryRoots.bookings, studentId, period], (cursor) =>
     readData(api.GET("/bookings", { params: { query: { studentId, period, cursor } } })),
   );
 }
 
-export function createScheduleOptions(api: ApiClient) {
-  return queryOptions({
+export function createScheduleOptions(api: ApiClient): UseQueryOptions<Booking[]> {
+  return {
     queryKey: [queryRoots.bookings, "schedule"],
     queryFn: () => readData(api.GET("/schedule")),
-  });
+  };
 }
 
-export function useBookings(studentId: string, period: BookingPeriod) {
+export function useBookings(
+  studentId: string,
+  period: BookingPeriod,
+): UseInfiniteQueryResult<Booking[]> {
   return useInfiniteQuery(createBookingsOptions(useServices().api, studentId, period));
 }
 
 /** Starts from the copy in any cached list, so the detail opens at once and offline. */
-export function useBooking(bookingId: string) {
+export function useBooking(bookingId: string): UseQueryResult<Booking> {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const findNewestCopy = () => findCachedBooking(queryClient, bookingId);
+
+  // `initialData` applies only to the first visit, and a list may have been fetched since.
+  useLayoutEffect(() => {
+    const newest = findCachedBooking(queryClient, bookingId);
+    if (!newest) return;
+    queryClient.setQueryData(getDetailKey(bookingId), newest.booking, {
+      updatedAt: newest.updatedAt,
+    });
+  }, [queryClient, bookingId]);
+
   return useQuery({
-    queryKey: [queryRoots.bookings, "detail", bookingId],
+    queryKey: getDetailKey(bookingId),
     queryFn: () => readData(api.GET("/bookings/{id}", { params: { path: { id: bookingId } } })),
-    initialData: () => findNewestCopy()?.booking,
-    initialDataUpdatedAt: () => findNewestCopy()?.updatedAt,
+    initialData: () => findCachedBooking(queryClient, bookingId)?.booking,
+    initialDataUpdatedAt: () => findCachedBooking(queryClient, bookingId)?.updatedAt,
     // The list that supplied the initial data may have been invalidated.
     refetchOnMount: "always",
-    // A list that was fetched after the last visit has the newer time and meeting point.
-    select: (booking) => findNewestCopy()?.booking ?? booking,
   });
 }

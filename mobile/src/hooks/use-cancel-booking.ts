@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
 import { readData } from "@/services/api/api-client";
 import { updateCachedBooking } from "@/services/cache/booking-cache";
@@ -13,7 +13,7 @@ export function isCancellable(booking: Booking, now: number): boolean {
   return booking.canCancel && now <= Date.parse(booking.cancelDeadline);
 }
 
-export function useCancelBooking(bookingId: string) {
+export function useCancelBooking(bookingId: string): UseMutationResult<Booking, Error, void> {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const invalidateBookings = useInvalidateBookings();

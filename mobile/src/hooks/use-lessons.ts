@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { Booking } from "@/types/api";
 
@@ -18,7 +18,10 @@ function omitOwnCancellations(bookings: Booking[]): Booking[] {
 }
 
 /** A student's lessons. A cached lesson moves to `completed` at its end, also with no signal. */
-export function useLessons(studentId: string, period: LessonPeriod) {
+export function useLessons(
+  studentId: string,
+  period: LessonPeriod,
+): { query: UseInfiniteQueryResult<Booking[]>; lessons: Booking[] } {
   const now = useNow();
   const query = useBookings(studentId, period);
   const upcoming = omitOwnCancellations(useBookings(studentId, "upcoming").data ?? []);
@@ -35,6 +38,6 @@ export function useLessons(studentId: string, period: LessonPeriod) {
 }
 
 /** The lessons of all the account's students, from this week on. */
-export function useSchedule() {
+export function useSchedule(): UseQueryResult<Booking[]> {
   return useQuery({ ...createScheduleOptions(useServices().api), select: omitOwnCancellations });
 }

@@ -5,6 +5,7 @@ const DATE_FORMATS = {
   weekday: "ddd",
   weekdayName: "dddd",
   month: "MMMM YYYY",
+  monthName: "MMMM",
   short: "D MMM",
   shortWithYear: "D MMM YYYY",
   long: "D MMMM",

@@ -3,7 +3,7 @@ import "./global.css";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { colorScheme } from "nativewind";
-import { useEffect, type ReactNode } from "react";
+import { type ReactElement, useEffect, type ReactNode } from "react";
 import { useColorScheme, View } from "react-native";
 
 import type { ThemePreference } from "./palette";
@@ -14,7 +14,7 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-export function ThemeProvider({ preference, children }: ThemeProviderProps) {
+export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const theme = themes[preference === "system" ? systemScheme : preference];
 

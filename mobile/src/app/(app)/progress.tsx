@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { StudentSwitcher } from "@/components/navigation/student-switcher";
@@ -9,7 +10,7 @@ import { useActiveStudent } from "@/hooks/use-active-student";
 import { useMe } from "@/hooks/use-me";
 import { useProgress } from "@/hooks/use-progress";
 
-export default function ProgressRoute() {
+export default function ProgressRoute(): ReactElement {
   const student = useActiveStudent();
   const query = useProgress(student.id);
   const hasSeveralStudents = useMe().students.length > 1;

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useMutation } from "@tanstack/react-query";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 
@@ -36,7 +37,7 @@ function buildCalendarEvent(
   };
 }
 
-export function AddToCalendarButton(props: AddToCalendarButtonProps) {
+export function AddToCalendarButton(props: AddToCalendarButtonProps): ReactElement {
   const center = useCenter();
   const { calendar, links } = useServices().gateways;
   const eventForm = useMutation({

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import Lock from "lucide-react-native/icons/lock";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 
@@ -10,7 +11,7 @@ interface CancelDeadlineRowProps {
   isOpen: boolean;
 }
 
-export function CancelDeadlineRow({ deadline, isOpen }: CancelDeadlineRowProps) {
+export function CancelDeadlineRow({ deadline, isOpen }: CancelDeadlineRowProps): ReactElement {
   return isOpen ? (
     <ListRow
       leading={<IconTile icon={ShieldCheck} tone="success" />}

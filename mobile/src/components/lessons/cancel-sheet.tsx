@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { showToast } from "@/components/ui/toast";
 import { isCancellable, useCancelBooking } from "@/hooks/use-cancel-booking";
@@ -16,7 +17,7 @@ interface CancelSheetProps {
   onClose: () => void;
 }
 
-export function CancelSheet({ booking, visible, onClose }: CancelSheetProps) {
+export function CancelSheet({ booking, visible, onClose }: CancelSheetProps): ReactElement {
   const mutation = useCancelBooking(booking.id);
   const offlineReason = useWriteDisabledReason("cancel");
   const now = useNow();

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 
 import { InlineNotice } from "@/components/ui/inline-notice";
@@ -22,7 +23,7 @@ function describeRefund(
     : `The charge of ${formatMoney(charge.amountCents, format)} was cancelled.`;
 }
 
-export function CancellationNotice(props: CancellationNoticeProps) {
+export function CancellationNotice(props: CancellationNoticeProps): ReactElement {
   const { cancelledBy, reason } = props.cancellation;
   const refund = describeRefund(props, useCenter());
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { router } from "expo-router";
 import Gift from "lucide-react-native/icons/gift";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
@@ -11,10 +12,11 @@ import { formatCount } from "@/lib/plural";
 import type { Booking } from "@/types/api";
 
 /** What a booking cost, with a link to the punch card or invoice that paid for it. */
-export function ChargeRow({ booking }: { booking: Booking }) {
+export function ChargeRow({ booking }: { booking: Booking }): ReactElement {
   const { charge, punchCard, invoiceId, invoiceNumber } = booking;
   const center = useCenter();
   const canOpenPunchCard = useRouteAvailable("punch-card/[id]");
+  const isRefunded = booking.cancellation?.refunded;
 
   if (punchCard) {
     return (
@@ -22,6 +24,7 @@ export function ChargeRow({ booking }: { booking: Booking }) {
         leading={<IconTile icon={Ticket} tone="primary" />}
         title={formatCount(charge.credits, "credit")}
         subtitle={punchCard.name}
+        value={isRefunded ? "Returned" : undefined}
         onPress={
           canOpenPunchCard ? () => router.navigate(`/punch-card/${punchCard.id}`) : undefined
         }
@@ -42,6 +45,7 @@ export function ChargeRow({ booking }: { booking: Booking }) {
       leading={<IconTile icon={ReceiptText} tone="primary" />}
       title={formatMoney(charge.amountCents, center)}
       subtitle={invoiceId ? `Invoice ${invoiceNumber}` : "Pay at the center"}
+      value={isRefunded ? "Not due" : undefined}
       onPress={invoiceId ? () => router.navigate(`/invoice/${invoiceId}`) : undefined}
     />
   );

@@ -1,8 +1,9 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { MAX_SCORE, SkillHeading } from "@/components/progress/skill-heading";
+import { ScoreMeter } from "@/components/progress/score-meter";
+import { SkillHeading } from "@/components/progress/skill-heading";
 import { Card } from "@/components/ui/card";
-import { SegmentedMeter } from "@/components/ui/segmented-meter";
 import { StatusBadge } from "@/components/ui/status-badge";
 import { Text } from "@/components/ui/text";
 import type { Evaluation } from "@/types/api";
@@ -14,7 +15,7 @@ interface EvaluationCardProps {
   instructorName: string;
 }
 
-export function EvaluationCard({ evaluation, instructorName }: EvaluationCardProps) {
+export function EvaluationCard({ evaluation, instructorName }: EvaluationCardProps): ReactElement {
   const { skills, comment, levelRaised } = evaluation;
   const resultingLevelName = evaluation.newLevelName ?? evaluation.previousLevelName;
 
@@ -31,11 +32,7 @@ export function EvaluationCard({ evaluation, instructorName }: EvaluationCardPro
         {skills.map(({ name, score }) => (
           <View key={name} className="gap-1.5">
             <SkillHeading name={name} score={score} />
-            <SegmentedMeter
-              label={`${name}, ${score} of ${MAX_SCORE}`}
-              value={score}
-              max={MAX_SCORE}
-            />
+            <ScoreMeter name={name} score={score} />
           </View>
         ))}
         {comment !== "" && (

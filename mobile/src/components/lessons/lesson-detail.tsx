@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { DataScreen } from "@/components/query/data-screen";
 import { QueryState } from "@/components/query/query-state";
@@ -6,7 +6,7 @@ import { ListSkeleton } from "@/components/ui/list-skeleton";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useBooking } from "@/hooks/use-bookings";
 import { hasEnded } from "@/hooks/use-lessons";
-import { useMe } from "@/hooks/use-me";
+import { useStudentName } from "@/hooks/use-student-name";
 import { useNow } from "@/hooks/use-now";
 import { hasErrorCode } from "@/services/api/api-error";
 
@@ -22,12 +22,12 @@ const SKELETON = (
   </>
 );
 
-export function LessonDetail({ bookingId }: { bookingId: string }) {
+export function LessonDetail({ bookingId }: { bookingId: string }): ReactElement {
   const query = useBooking(bookingId);
   const now = useNow();
   const [isCancelSheetVisible, setIsCancelSheetVisible] = useState(false);
   const booking = hasErrorCode(query.error, "not_found") ? undefined : query.data;
-  const studentName = useMe().students.find(({ id }) => id === booking?.studentId)?.firstName;
+  const studentName = useStudentName(booking?.studentId ?? "");
 
   const footer = booking && !hasEnded(booking, now) && (
     <LessonFooter

@@ -1,5 +1,5 @@
+import type { ReactElement } from "react";
 import MapPin from "lucide-react-native/icons/map-pin";
-import UserRound from "lucide-react-native/icons/user-round";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { View } from "react-native";
 
@@ -13,12 +13,13 @@ import type { Slot } from "@/types/api";
 
 import { DISCIPLINE_LABELS } from "./lesson-labels";
 
-export function LessonFacts({ slot }: { slot: Slot }) {
-  const groupSize =
-    slot.capacity === 1
-      ? "One to one"
-      : `${slot.booked} of ${formatCount(slot.capacity, "student")}`;
+function formatGroupSize({ capacity, booked }: Slot): string {
+  if (capacity === 1) return "One to one";
+  const students = formatCount(capacity, "student");
+  return booked === 0 ? `Up to ${students}` : `${booked} of ${students}`;
+}
 
+export function LessonFacts({ slot }: { slot: Slot }): ReactElement {
   return (
     <Card variant="rows">
       <ListRow
@@ -27,14 +28,13 @@ export function LessonFacts({ slot }: { slot: Slot }) {
         subtitle="Meeting point"
       />
       <ListRow
-        leading={<IconTile icon={UserRound} tone="success" />}
-        title={slot.instructorFirstName}
-        subtitle="Instructor"
-      />
-      <ListRow
         leading={<IconTile icon={UsersRound} tone="info" />}
-        title={groupSize}
-        subtitle={joinDetails([DISCIPLINE_LABELS[slot.discipline], slot.levelName])}
+        title={formatGroupSize(slot)}
+        subtitle={joinDetails([
+          DISCIPLINE_LABELS[slot.discipline],
+          slot.levelName,
+          `with ${slot.instructorFirstName}`,
+        ])}
       />
       {slot.description !== "" && (
         <Text selectable className="py-3">

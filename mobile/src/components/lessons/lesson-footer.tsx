@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { useContactCenter } from "@/components/center/use-contact-center";
 import { Button } from "@/components/ui/button";
 import { useSelectStudent } from "@/hooks/use-active-student";
@@ -16,7 +17,12 @@ interface LessonFooterProps {
 }
 
 /** The actions for a lesson that has not ended. */
-export function LessonFooter({ booking, studentName, now, onCancel }: LessonFooterProps) {
+export function LessonFooter({
+  booking,
+  studentName,
+  now,
+  onCancel,
+}: LessonFooterProps): ReactElement {
   const contactAction = useContactCenter();
   const newLessonAction = useNewLessonAction();
   const selectStudent = useSelectStudent();
@@ -34,13 +40,14 @@ export function LessonFooter({ booking, studentName, now, onCancel }: LessonFoot
       <AddToCalendarButton slot={booking.slot} studentName={studentName} />
       {isCancellable(booking, now) ? (
         <Button
-          variant="outline"
+          variant="plain"
+          size="small"
           label="Cancel lesson"
           disabledReason={offlineReason}
           onPress={onCancel}
         />
       ) : (
-        <Button variant="outline" {...contactAction} />
+        <Button variant="plain" size="small" {...contactAction} />
       )}
     </>
   );

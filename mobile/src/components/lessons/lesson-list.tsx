@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { PagedList } from "@/components/query/paged-list";
@@ -25,7 +25,7 @@ const PERIOD_OPTIONS = [
   { value: "completed", label: "Completed" },
 ] as const;
 
-export function LessonList({ student }: { student: Student }) {
+export function LessonList({ student }: { student: Student }): ReactElement {
   const [period, setPeriod] = useState<LessonPeriod>("upcoming");
   const { query, lessons } = useLessons(student.id, period);
   const today = useToday();
@@ -40,7 +40,7 @@ export function LessonList({ student }: { student: Student }) {
   const nextLesson = isUpcoming ? lessons.find(({ state }) => state !== "Cancelled") : undefined;
   const rows = groupIntoSections(
     lessons.filter((lesson) => lesson !== nextLesson),
-    ({ slot }) => getSectionTitle(slot.start, today),
+    ({ slot }) => getSectionTitle(slot.start, today, period),
   );
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
@@ -24,7 +25,7 @@ interface LessonOverviewProps {
   now: number;
 }
 
-export function LessonOverview({ booking, now }: LessonOverviewProps) {
+export function LessonOverview({ booking, now }: LessonOverviewProps): ReactElement {
   const { slot, state, evaluation, cancellation } = booking;
   const date = formatRelativeDate(slot.start, useToday(), "weekdayShortWithYear");
   const isCompleted = hasEnded(booking, now);

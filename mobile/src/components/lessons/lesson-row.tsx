@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { DateTile } from "@/components/ui/date-tile";
@@ -23,7 +23,12 @@ interface LessonRowProps {
   leading?: ReactNode;
 }
 
-export function LessonRow({ booking, showMonth = false, studentName, leading }: LessonRowProps) {
+export function LessonRow({
+  booking,
+  showMonth = false,
+  studentName,
+  leading,
+}: LessonRowProps): ReactElement {
   const isNarrow = useIsNarrow();
   const { slot, cancellation } = booking;
   const badge = BOOKING_STATE_BADGES[booking.state];

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { View } from "react-native";
 
@@ -6,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Evaluation } from "@/types/api";
 
-export function NewLevelCard({ evaluation }: { evaluation: Evaluation }) {
+export function NewLevelCard({ evaluation }: { evaluation: Evaluation }): ReactElement {
   const { previousLevelName, newLevelName } = evaluation;
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import MapPin from "lucide-react-native/icons/map-pin";
 import UserRound from "lucide-react-native/icons/user-round";
 import { View } from "react-native";
@@ -15,7 +16,9 @@ import type { Booking } from "@/types/api";
 import { BOOKING_STATE_BADGES, DISCIPLINE_LABELS } from "./lesson-labels";
 import { openLesson } from "./open-lesson";
 
-export function NextLessonCard({ booking }: { booking: Booking }) {
+const MAX_SHORT_LINE_LENGTH = 26;
+
+export function NextLessonCard({ booking }: { booking: Booking }): ReactElement {
   const { slot } = booking;
   const today = useToday();
   const hasStarted = Date.parse(slot.start) <= useNow();
@@ -32,6 +35,9 @@ export function NextLessonCard({ booking }: { booking: Booking }) {
     formatDuration(slot.start, slot.end),
   ];
   const instructor = `with ${slot.instructorFirstName}`;
+  const hasLongLine = [joinDetails(details), slot.meetingPoint, instructor].some(
+    (line) => line.length > MAX_SHORT_LINE_LENGTH,
+  );
 
   return (
     <Pressable
@@ -39,7 +45,7 @@ export function NextLessonCard({ booking }: { booking: Booking }) {
       label={joinLabel([...status, time, ...details, slot.meetingPoint, instructor])}
       onPress={() => openLesson(booking.id)}
     >
-      <GradientCard>
+      <GradientCard wideText={hasLongLine}>
         <Text variant="label">{joinDetails(status)}</Text>
         <Text variant="title" className="mt-1">
           {time}

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 
 import { Card } from "@/components/ui/card";
@@ -14,7 +15,7 @@ interface NoLessonsProps {
   studentName: string;
 }
 
-export function NoLessons({ period, studentName }: NoLessonsProps) {
+export function NoLessons({ period, studentName }: NoLessonsProps): ReactElement {
   const actions = { action: useNewLessonAction(), secondaryAction: useBookingsAction() };
 
   return period === "upcoming" ? (
@@ -34,7 +35,7 @@ export function NoLessons({ period, studentName }: NoLessonsProps) {
 }
 
 /** Follows the next lesson's card when that is the only upcoming lesson. */
-export function NoLaterLessons() {
+export function NoLaterLessons(): ReactElement {
   const { label, onPress } = useNewLessonAction();
   const bookingsAction = useBookingsAction();
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Ticket from "lucide-react-native/icons/ticket";
 import { View } from "react-native";
@@ -13,7 +14,7 @@ import { formatCount } from "@/lib/plural";
 import type { Booking } from "@/types/api";
 
 /** Says what cancelling `booking` gives back. */
-export function RefundSummary({ booking }: { booking: Booking }) {
+export function RefundSummary({ booking }: { booking: Booking }): ReactElement {
   const { charge, punchCard, invoiceNumber } = booking;
   const center = useCenter();
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { DateTile } from "@/components/ui/date-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { formatDate, formatTimeRange } from "@/lib/format-datetime";
@@ -7,7 +8,7 @@ import type { Slot } from "@/types/api";
 import { DISCIPLINE_LABELS } from "./lesson-labels";
 
 /** Identifies the lesson that a sheet is about. */
-export function SlotSummary({ slot }: { slot: Slot }) {
+export function SlotSummary({ slot }: { slot: Slot }): ReactElement {
   return (
     <ListRow
       leading={<DateTile date={slot.start} />}

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
@@ -5,7 +6,7 @@ import { Text } from "@/components/ui/text";
 import { pluralizeNoun } from "@/lib/plural";
 import type { Progress } from "@/types/api";
 
-function Total({ value, label }: { value: number; label: string }) {
+function Total({ value, label }: { value: number; label: string }): ReactElement {
   return (
     <Card accessible aria-label={`${value} ${label}`} className="flex-1">
       <Text variant="title">{value}</Text>
@@ -16,7 +17,7 @@ function Total({ value, label }: { value: number; label: string }) {
   );
 }
 
-export function AttendanceTotals({ progress }: { progress: Progress }) {
+export function AttendanceTotals({ progress }: { progress: Progress }): ReactElement {
   const lessonCount = progress.attendedLessonCount;
   const hours = Number((progress.attendedMinutes / 60).toFixed(1));
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { GradientCard } from "@/components/ui/gradient-card";
@@ -6,7 +7,11 @@ import { formatDate } from "@/lib/format-datetime";
 import { joinDetails } from "@/lib/text";
 import type { Progress } from "@/types/api";
 
-export function LevelCard({ progress: { levels, levelCode } }: { progress: Progress }) {
+export function LevelCard({
+  progress: { levels, levelCode },
+}: {
+  progress: Progress;
+}): ReactElement | null {
   const levelIndex = levels.findIndex(({ code }) => code === levelCode);
   const level = levels[levelIndex];
   const nextLevel = levels[levelIndex + 1];

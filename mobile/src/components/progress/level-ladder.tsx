@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import Check from "lucide-react-native/icons/check";
 import Flag from "lucide-react-native/icons/flag";
@@ -28,7 +29,7 @@ function getStepState({ level, isCurrent }: LevelStepProps): keyof typeof STEP_S
   return level.isReached ? "passed" : "future";
 }
 
-function LevelStep(props: LevelStepProps) {
+function LevelStep(props: LevelStepProps): ReactElement {
   const { level, isLast } = props;
   const state = getStepState(props);
   const { label, marker } = STEP_STATES[state];
@@ -74,7 +75,11 @@ function LevelStep(props: LevelStepProps) {
   );
 }
 
-export function LevelLadder({ progress: { levels, levelCode } }: { progress: Progress }) {
+export function LevelLadder({
+  progress: { levels, levelCode },
+}: {
+  progress: Progress;
+}): ReactElement {
   return (
     <Card>
       {levels.map((level, index) => (

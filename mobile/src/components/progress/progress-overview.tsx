@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import ChartLine from "lucide-react-native/icons/chart-line";
 
 import { Card } from "@/components/ui/card";
@@ -11,7 +12,7 @@ import { LevelCard } from "./level-card";
 import { LevelLadder } from "./level-ladder";
 import { SkillHistory } from "./skill-history";
 
-export function ProgressOverview({ progress }: { progress: Progress }) {
+export function ProgressOverview({ progress }: { progress: Progress }): ReactElement {
   return (
     <>
       <LevelCard progress={progress} />

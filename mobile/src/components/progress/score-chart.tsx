@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Line, Polygon, Polyline, Text as SvgText } from "react-native-svg";
 
@@ -18,12 +18,12 @@ function getY(score: number): number {
   return PLOT_INSET + fraction * (HEIGHT - 2 * PLOT_INSET);
 }
 
-/** Spaces `scores` evenly by lesson, since a time axis would give most of its width to summers. */
-export function ScoreChart({ scores }: { scores: number[] }) {
+/** Spaces two or more `scores` evenly, since a time axis would give most of its width to summers. */
+export function ScoreChart({ scores }: { scores: number[] }): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const left = AXIS_WIDTH + PLOT_INSET;
-  const step = (width - left - PLOT_INSET) / Math.max(scores.length - 1, 1);
+  const step = (width - left - PLOT_INSET) / (scores.length - 1);
   const points = scores.map((score, index) => ({ x: left + index * step, y: getY(score) }));
   const line = points.map(({ x, y }) => `${x},${y}`).join(" ");
   const right = left + (scores.length - 1) * step;

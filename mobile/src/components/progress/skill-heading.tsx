@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
@@ -13,7 +13,7 @@ interface SkillHeadingProps {
 }
 
 /** Hidden from screen readers, which get the same facts from the meter or chart below it. */
-export function SkillHeading({ name, score, badge }: SkillHeadingProps) {
+export function SkillHeading({ name, score, badge }: SkillHeadingProps): ReactElement {
   return (
     <View aria-hidden className="flex-row items-center gap-2">
       <Text className="flex-1">{name}</Text>

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { StatusBadge } from "@/components/ui/status-badge";
@@ -6,11 +7,16 @@ import { formatDate } from "@/lib/format-datetime";
 import type { Progress } from "@/types/api";
 
 import { ScoreChart } from "./score-chart";
+import { ScoreMeter } from "./score-meter";
 import { MAX_SCORE, SkillHeading } from "./skill-heading";
 
 const SPOKEN_SCORE_COUNT = 5;
 
-export function SkillHistory({ skill: { name, scores } }: { skill: Progress["skills"][number] }) {
+export function SkillHistory({
+  skill: { name, scores },
+}: {
+  skill: Progress["skills"][number];
+}): ReactElement | null {
   const first = scores[0];
   const latest = scores.at(-1);
   if (!first || !latest) return null;
@@ -33,8 +39,12 @@ export function SkillHistory({ skill: { name, scores } }: { skill: Progress["ski
         score={latest.score}
         badge={scoreGain > 0 && <StatusBadge label={`+${scoreGain}`} tone="success" />}
       />
-      <ScoreChart scores={scores.map(({ score }) => score)} />
-      <View className="flex-row flex-wrap justify-between gap-x-2 pl-3.5">
+      {scores.length > 1 ? (
+        <ScoreChart scores={scores.map(({ score }) => score)} />
+      ) : (
+        <ScoreMeter name={name} score={latest.score} />
+      )}
+      <View className="flex-row flex-wrap justify-between gap-x-2">
         {[...new Set([first, latest])].map(({ bookingId, date }) => (
           <Text key={bookingId} variant="badge" weight="regular" tone="muted">
             {formatDate(date, "shortWithYear")}

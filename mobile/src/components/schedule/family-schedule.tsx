@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { QueryState } from "@/components/query/query-state";
@@ -17,7 +17,7 @@ const UNIT_OPTIONS = [
   { value: "week", label: "Week" },
 ] as const;
 
-export function FamilySchedule() {
+export function FamilySchedule(): ReactElement {
   const query = useSchedule();
   const today = useToday();
   const [unit, setUnit] = useState<ScheduleUnit>("day");

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
@@ -17,7 +18,7 @@ interface PeriodNavigatorProps {
   onChange: (date: string) => void;
 }
 
-export function PeriodNavigator({ period, minDate, onChange }: PeriodNavigatorProps) {
+export function PeriodNavigator({ period, minDate, onChange }: PeriodNavigatorProps): ReactElement {
   const { unit, from, title, subtitle } = period;
   const dayCount = unit === "day" ? 1 : DAYS_PER_WEEK;
   const label = joinLabel([title, subtitle]);

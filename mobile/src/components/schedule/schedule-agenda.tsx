@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useNewLessonAction } from "@/components/lessons/use-lesson-actions";
@@ -20,7 +21,7 @@ interface ScheduleAgendaProps {
   onSelectDate: (date: string) => void;
 }
 
-export function ScheduleAgenda(props: ScheduleAgendaProps) {
+export function ScheduleAgenda(props: ScheduleAgendaProps): ReactElement | ReactElement[] {
   const { lessons, period, today } = props;
   const days = listDates(period.from, period.to)
     .map((date) => ({
@@ -44,7 +45,7 @@ export function ScheduleAgenda(props: ScheduleAgendaProps) {
   ));
 }
 
-function EmptyPeriod({ lessons, period, onSelectDate }: ScheduleAgendaProps) {
+function EmptyPeriod({ lessons, period, onSelectDate }: ScheduleAgendaProps): ReactElement {
   const newLessonAction = useNewLessonAction();
   const nextDate = lessons
     .filter(({ state }) => state !== "Cancelled")

@@ -1,10 +1,11 @@
+import type { ReactElement } from "react";
 import { LessonRow } from "@/components/lessons/lesson-row";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { useMe } from "@/hooks/use-me";
 import type { Booking } from "@/types/api";
 
-export function ScheduleDay({ lessons }: { lessons: Booking[] }) {
+export function ScheduleDay({ lessons }: { lessons: Booking[] }): ReactElement {
   const { students } = useMe();
 
   return (

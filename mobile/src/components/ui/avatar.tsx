@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { getInitial } from "@/lib/text";
 import { gradients } from "@/theme/gradients";
 import type { Tone } from "@/theme/tones";
@@ -17,7 +18,12 @@ interface AvatarProps {
   size?: number;
 }
 
-export function Avatar({ name, colorIndex = 0, selected = false, size = 34 }: AvatarProps) {
+export function Avatar({
+  name,
+  colorIndex = 0,
+  selected = false,
+  size = 34,
+}: AvatarProps): ReactElement {
   const tone = AVATAR_TONES[colorIndex % AVATAR_TONES.length] ?? "neutral";
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import { ActivityIndicator, View } from "react-native";
@@ -58,7 +59,7 @@ export function Button({
   disabled = false,
   disabledReason,
   className,
-}: ButtonProps) {
+}: ButtonProps): ReactElement {
   const { shadows } = useTheme();
   const isDisabled = disabled || Boolean(disabledReason);
   const hasGradient = variant === "primary" && !isDisabled;

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import { View } from "react-native";
 import type { DateData } from "react-native-calendars";
@@ -14,7 +15,7 @@ const RANGE_BAND_CLASSES: Partial<Record<DaySelection, string>> = {
   end: "left-0 right-1/2",
 };
 
-export function CalendarDay({ date: day }: { date?: DateData }) {
+export function CalendarDay({ date: day }: { date?: DateData }): ReactElement | null {
   const { minDate, maxDate, getSelection, onSelect } = useCalendarOptions();
   if (!day) return null;
 

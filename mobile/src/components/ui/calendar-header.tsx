@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
@@ -16,7 +17,7 @@ interface CalendarHeaderProps {
   addMonth: (monthCount: number) => void;
 }
 
-export function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
+export function CalendarHeader({ month, addMonth }: CalendarHeaderProps): ReactElement {
   const { minDate, maxDate } = useCalendarOptions();
   const yearMonth = month.toString("yyyy-MM");
 

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { useTheme } from "@/theme/theme-context";
@@ -20,7 +20,7 @@ interface CardRowProps {
 }
 
 /** One slice of a card, so that the rows of a virtualized list look like `Card variant="rows"`. */
-export function CardRow({ position, children }: CardRowProps) {
+export function CardRow({ position, children }: CardRowProps): ReactElement {
   const { shadows } = useTheme();
   const isFirst = position === "first" || position === "only";
   const isLast = position === "last" || position === "only";
@@ -30,7 +30,8 @@ export function CardRow({ position, children }: CardRowProps) {
       className={clsx(
         "border-x border-border bg-card px-4",
         isFirst && "rounded-t-card border-t",
-        isLast && "rounded-b-card border-b",
+        // The overlap hides the seam that a rounded row offset leaves.
+        isLast ? "rounded-b-card border-b" : "-mb-px pb-px",
       )}
       style={isLast ? shadows.card : undefined}
     >

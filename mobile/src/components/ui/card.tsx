@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { type ReactElement, Children, Fragment, isValidElement, type ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
 
 import { useTheme } from "@/theme/theme-context";
@@ -29,7 +29,12 @@ function insertDividers(children: ReactNode): ReactNode {
     ));
 }
 
-export function Card({ variant = "padded", className, children, ...props }: CardProps) {
+export function Card({
+  variant = "padded",
+  className,
+  children,
+  ...props
+}: CardProps): ReactElement {
   const { shadows } = useTheme();
   const isInset = variant === "inset" || variant === "insetRows";
   const hasRows = variant === "rows" || variant === "insetRows";

@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { joinLabel } from "@/lib/text";
@@ -35,7 +35,7 @@ export function Chip({
   hasMenu = false,
   className,
   ...props
-}: ChipProps) {
+}: ChipProps): ReactElement {
   const tone = selected ? "primary" : "default";
   const state = role === "radio" || role === "checkbox" ? { checked: selected } : { selected };
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button } from "./button";
@@ -29,7 +30,7 @@ export function ConfirmSheet({
   onConfirm,
   children,
   ...props
-}: ConfirmSheetProps) {
+}: ConfirmSheetProps): ReactElement {
   return (
     <Sheet
       {...props}

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
@@ -11,7 +12,7 @@ interface CountBadgeProps {
 }
 
 /** Renders nothing for a `count` of 0. The parent control states the count in its label. */
-export function CountBadge({ count, className }: CountBadgeProps) {
+export function CountBadge({ count, className }: CountBadgeProps): ReactElement | null {
   if (count <= 0) return null;
 
   return (

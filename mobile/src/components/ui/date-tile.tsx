@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { formatDate } from "@/lib/format-datetime";
@@ -9,7 +10,7 @@ interface DateTileProps {
   date: string;
 }
 
-export function DateTile({ date }: DateTileProps) {
+export function DateTile({ date }: DateTileProps): ReactElement {
   return (
     <View
       accessible

@@ -1,16 +1,16 @@
 import { router } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import { useState, type ReactNode } from "react";
+import { type ReactElement, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { PAGE_PADDING } from "@/theme/layout";
 
 import { IconButton } from "./icon-button";
+import { PinnedFooter } from "./pinned-footer";
 import { RefreshControl } from "./refresh-control";
 import { Text } from "./text";
-import { useFooterPadding } from "./use-footer-padding";
 import { useListPadding } from "./use-list-padding";
 
 // Leaves room below a focused field for its error and counter.
@@ -46,10 +46,9 @@ export function DetailScreen({
   scrollable = true,
   onRefresh,
   children,
-}: DetailScreenProps) {
+}: DetailScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const listPadding = useListPadding("detail");
-  const { paddingBottom, keyboardOffset } = useFooterPadding();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -76,17 +75,7 @@ export function DetailScreen({
       ) : (
         <View className="flex-1">{children}</View>
       )}
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: -keyboardOffset }}>
-          <View
-            className="gap-3 bg-background px-page pt-3"
-            style={{ paddingBottom }}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      ) : null}
+      {footer ? <PinnedFooter onHeightChange={setFooterHeight}>{footer}</PinnedFooter> : null}
     </View>
   );
 }

@@ -1,10 +1,13 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Button, type ButtonProps } from "./button";
 import { Illustration } from "./illustration";
 import type { IllustrationName } from "./illustration-subjects";
 import { Text } from "./text";
+
+const MIN_FULL_SIZE_HEIGHT = 740;
 
 interface EmptyStateProps {
   illustration?: IllustrationName;
@@ -22,10 +25,19 @@ export function EmptyState({
   action,
   secondaryAction,
   className,
-}: EmptyStateProps) {
+}: EmptyStateProps): ReactElement {
+  // On a short screen, the full size would push the action behind the tab bar.
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+
   return (
-    <View className={clsx("grow items-center justify-center px-2 py-10", className)}>
-      <Illustration name={illustration} />
+    <View
+      className={clsx(
+        "grow items-center justify-center px-2",
+        isCompact ? "py-4" : "py-10",
+        className,
+      )}
+    >
+      <Illustration name={illustration} width={isCompact ? 140 : 200} />
       <Text role="heading" variant="heading" className="mt-4 text-center">
         {title}
       </Text>

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { EmptyState } from "./empty-state";
 import { useAnnouncement } from "./use-announcement";
 
@@ -13,7 +14,7 @@ export function ErrorState({
   message = "Something went wrong on our side. Please try again in a moment.",
   onRetry,
   isRetrying,
-}: ErrorStateProps) {
+}: ErrorStateProps): ReactElement {
   useAnnouncement(TITLE);
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet } from "react-native";
 
@@ -14,7 +15,7 @@ interface GradientProps {
 }
 
 /** Fills its parent, which clips it to rounded corners with `overflow-hidden`. */
-export function Gradient({ gradient, direction = "horizontal" }: GradientProps) {
+export function Gradient({ gradient, direction = "horizontal" }: GradientProps): ReactElement {
   return (
     <LinearGradient {...gradient} {...DIRECTIONS[direction]} style={StyleSheet.absoluteFill} />
   );

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
@@ -31,7 +32,7 @@ export function IconButton({
   disabled,
   className,
   ...action
-}: IconButtonProps) {
+}: IconButtonProps): ReactElement {
   const { surface, tone } = VARIANTS[variant];
 
   return (

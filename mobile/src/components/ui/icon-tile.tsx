@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import type { LucideIcon } from "lucide-react-native";
 
 import type { Tone } from "@/theme/tones";
@@ -10,7 +11,7 @@ interface IconTileProps {
   tone?: Tone;
 }
 
-export function IconTile({ icon, tone = "neutral" }: IconTileProps) {
+export function IconTile({ icon, tone = "neutral" }: IconTileProps): ReactElement {
   return (
     <TintedView tone={tone} className="h-10 w-10 items-center justify-center rounded-tile">
       <Icon icon={icon} tone={tone} />

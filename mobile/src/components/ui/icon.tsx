@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
 
@@ -19,7 +20,7 @@ export function Icon({
   tone = "default",
   strokeWidth = 2,
   className,
-}: IconProps) {
+}: IconProps): ReactElement {
   const color = useTextColor(tone);
 
   return (

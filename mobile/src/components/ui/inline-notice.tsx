@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -42,7 +43,7 @@ export function InlineNotice({
   icon,
   action,
   className,
-}: InlineNoticeProps) {
+}: InlineNoticeProps): ReactElement {
   const isAlert = tone === "danger";
   useAnnouncement(isAlert ? joinLabel([title, message]) : null);
 

@@ -1,5 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { joinLabel } from "@/lib/text";
@@ -44,7 +44,7 @@ export function ListRow({
   disabled,
   label,
   hasChevron,
-}: ListRowProps) {
+}: ListRowProps): ReactElement {
   const isStacked = useIsNarrow(MIN_INLINE_WIDTH);
   const subtitleLines = [subtitle].flat().filter(Boolean);
   const details = (

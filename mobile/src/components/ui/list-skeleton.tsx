@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Card } from "./card";
@@ -10,7 +11,7 @@ interface ListSkeletonProps {
   hasHero?: boolean;
 }
 
-export function ListSkeleton({ rowCount = 4, hasHero = false }: ListSkeletonProps) {
+export function ListSkeleton({ rowCount = 4, hasHero = false }: ListSkeletonProps): ReactElement {
   return (
     <SkeletonGroup>
       {hasHero && <Skeleton radius="card" className="h-40" />}

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import MountainSnow from "lucide-react-native/icons/mountain-snow";
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getContrastColor } from "@/theme/brand-color";
@@ -18,7 +18,7 @@ interface LogoTileProps {
 }
 
 /** Shows a mountain until the logo has loaded, and for a center that has none. */
-export function LogoTile({ logoUrl, brandColor, size = 48 }: LogoTileProps) {
+export function LogoTile({ logoUrl, brandColor, size = 48 }: LogoTileProps): ReactElement {
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const isLogoLoaded = Boolean(logoUrl) && loadedUrl === logoUrl;
   const frame = { width: size, height: size, borderRadius: size * 0.28 };

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Calendar } from "react-native-calendars";
 
@@ -15,7 +16,7 @@ interface MonthCalendarProps extends CalendarOptions {
   initialDate: string;
 }
 
-export function MonthCalendar({ initialDate, ...options }: MonthCalendarProps) {
+export function MonthCalendar({ initialDate, ...options }: MonthCalendarProps): ReactElement {
   return (
     <CalendarContext value={options}>
       <Calendar

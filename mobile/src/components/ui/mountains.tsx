@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -12,7 +13,7 @@ interface MountainsProps {
 }
 
 /** Translucent peaks in the bottom right corner of a colored parent. */
-export function Mountains({ width, height }: MountainsProps) {
+export function Mountains({ width, height }: MountainsProps): ReactElement {
   const fullHeight = (width * VIEW_BOX.height) / VIEW_BOX.width;
 
   return (

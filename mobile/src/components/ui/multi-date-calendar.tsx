@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import type { CalendarOptions } from "./calendar-context";
 import { MonthCalendar } from "./month-calendar";
 
@@ -7,7 +8,11 @@ interface MultiDateCalendarProps extends Pick<CalendarOptions, "minDate" | "maxD
   onChange: (dates: string[]) => void;
 }
 
-export function MultiDateCalendar({ dates, onChange, ...limits }: MultiDateCalendarProps) {
+export function MultiDateCalendar({
+  dates,
+  onChange,
+  ...limits
+}: MultiDateCalendarProps): ReactElement {
   const toggleDate = (date: string) => {
     onChange(
       dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date].sort(),

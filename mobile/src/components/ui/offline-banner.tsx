@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 
 import { IconText } from "./icon-text";
@@ -8,7 +9,7 @@ interface OfflineBannerProps {
   updatedAt?: string | null;
 }
 
-export function OfflineBanner({ updatedAt }: OfflineBannerProps) {
+export function OfflineBanner({ updatedAt }: OfflineBannerProps): ReactElement {
   const message = updatedAt ? `Offline, updated ${updatedAt}` : "Offline";
   useAnnouncement(message);
 

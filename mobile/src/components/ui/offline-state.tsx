@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { EmptyState } from "./empty-state";
 import { useAnnouncement } from "./use-announcement";
 
@@ -14,7 +15,7 @@ export function OfflineState({
   message = "This isn’t saved on your phone yet. It will load as soon as you have a signal.",
   onRetry,
   isRetrying,
-}: OfflineStateProps) {
+}: OfflineStateProps): ReactElement {
   useAnnouncement(TITLE);
 
   return (

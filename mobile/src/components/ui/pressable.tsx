@@ -1,5 +1,5 @@
 import { cssInterop } from "nativewind";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
@@ -38,7 +38,7 @@ function ScalingPressable({
   busy,
   style,
   ...props
-}: PressableProps) {
+}: PressableProps): ReactElement {
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const animateScale = (value: number) => scale.set(withTiming(value, createTiming("fast")));

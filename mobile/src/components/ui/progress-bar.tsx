@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import { View, type ViewProps } from "react-native";
 
@@ -20,7 +21,7 @@ export function getProgressAccessibilityProps({ value, max, label }: ProgressPro
   };
 }
 
-export function ProgressBar(props: ProgressProps) {
+export function ProgressBar(props: ProgressProps): ReactElement {
   const { value, max, className } = props;
   const fraction = max > 0 ? Math.min(Math.max(value / max, 0), 1) : 0;
 

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import type { DateRange } from "@/lib/datetime";
 
@@ -18,7 +18,7 @@ function getRangeSelection({ from, to }: DateRange, date: string): DaySelection 
 }
 
 /** The first tap selects one day, and the second extends it to a range in either direction. */
-export function RangeCalendar({ range, onChange, ...limits }: RangeCalendarProps) {
+export function RangeCalendar({ range, onChange, ...limits }: RangeCalendarProps): ReactElement {
   const [anchorDate, setAnchorDate] = useState<string | null>(null);
 
   const selectDate = (date: string) => {

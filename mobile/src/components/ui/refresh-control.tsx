@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactElement, useState } from "react";
 import {
   RefreshControl as NativeRefreshControl,
   type RefreshControlProps as NativeRefreshControlProps,
@@ -11,7 +11,7 @@ interface RefreshControlProps extends Omit<NativeRefreshControlProps, "refreshin
 }
 
 /** Spins from a pull until `onRefresh` settles, and never for a background refetch. */
-export function RefreshControl({ onRefresh, ...props }: RefreshControlProps) {
+export function RefreshControl({ onRefresh, ...props }: RefreshControlProps): ReactElement {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 

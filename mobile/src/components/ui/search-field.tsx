@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
@@ -15,7 +16,12 @@ interface SearchFieldProps {
   className?: string;
 }
 
-export function SearchField({ label, value, onChangeText, className }: SearchFieldProps) {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  className,
+}: SearchFieldProps): ReactElement {
   return (
     <View className={clsx("justify-center", className)}>
       <TextInput

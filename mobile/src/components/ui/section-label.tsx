@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
@@ -12,7 +13,7 @@ interface SectionLabelProps {
 }
 
 /** Its height includes the space between two cards, so it needs no margin. */
-export function SectionLabel({ title, action, className }: SectionLabelProps) {
+export function SectionLabel({ title, action, className }: SectionLabelProps): ReactElement {
   return (
     <View
       className={clsx("flex-row flex-wrap items-center justify-between gap-x-3 pt-1", className)}

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
@@ -16,7 +17,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   className,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactElement {
   return (
     <View role="tablist" className={clsx("flex-row rounded-input bg-fill", className)}>
       {options.map((option) => {

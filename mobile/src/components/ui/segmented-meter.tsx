@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
@@ -6,7 +7,7 @@ import { getProgressAccessibilityProps, ProgressBar, type ProgressProps } from "
 const MAX_SEGMENT_COUNT = 20;
 
 /** One segment per unit of `max`. Above 20 they would be too thin, so it draws a plain bar. */
-export function SegmentedMeter(props: ProgressProps) {
+export function SegmentedMeter(props: ProgressProps): ReactElement {
   const { value, max, className } = props;
   if (max < 1 || max > MAX_SEGMENT_COUNT) return <ProgressBar {...props} />;
 

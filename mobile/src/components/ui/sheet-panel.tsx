@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Pressable as NativePressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -31,7 +31,7 @@ export function SheetPanel({
   dismissible,
   footer,
   children,
-}: SheetPanelProps) {
+}: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { paddingBottom, keyboardOffset } = useFooterPadding();
   const { dragGesture, scrimStyle, panelStyle } = useSheetAnimation({

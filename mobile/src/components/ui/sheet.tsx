@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -15,7 +16,7 @@ export interface SheetProps extends Omit<SheetPanelProps, "dismissible"> {
 }
 
 /** The app's bottom sheet. A sheet made visible while another is open waits for it to close. */
-export function Sheet({ dismissible = true, onClosed, ...props }: SheetProps) {
+export function Sheet({ dismissible = true, onClosed, ...props }: SheetProps): ReactElement {
   const { variables } = useTheme();
   const { isPresented, handleDismiss } = useSheetPresentation(props.visible, onClosed);
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from "react";
+import { type ReactElement, useEffect, type ReactNode } from "react";
 import Animated, {
   cancelAnimation,
   useAnimatedStyle,
@@ -10,7 +10,7 @@ import Animated, {
 const PULSE_DURATION_MS = 900;
 
 /** Pulses its skeletons, unless the system reduces motion, and labels them "Loading". */
-export function SkeletonGroup({ children }: { children: ReactNode }) {
+export function SkeletonGroup({ children }: { children: ReactNode }): ReactElement {
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
@@ -10,6 +11,6 @@ interface SkeletonProps {
 }
 
 /** A placeholder block. A `SkeletonGroup` around a screen's blocks animates and labels them. */
-export function Skeleton({ className, radius = "tile" }: SkeletonProps) {
+export function Skeleton({ className, radius = "tile" }: SkeletonProps): ReactElement {
   return <View className={clsx("bg-fill", className)} style={{ borderRadius: radii[radius] }} />;
 }

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 
 import type { Tone } from "@/theme/tones";
@@ -11,7 +12,7 @@ export interface StatusBadgeProps {
   className?: string;
 }
 
-export function StatusBadge({ label, tone, className }: StatusBadgeProps) {
+export function StatusBadge({ label, tone, className }: StatusBadgeProps): ReactElement {
   return (
     <TintedView tone={tone} className={clsx("rounded-full px-2.5 py-[3px]", className)}>
       <Text variant="badge" tone={tone}>

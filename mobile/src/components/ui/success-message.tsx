@@ -1,5 +1,5 @@
 import Check from "lucide-react-native/icons/check";
-import { useEffect } from "react";
+import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
@@ -18,7 +18,7 @@ interface SuccessMessageProps {
 }
 
 /** Confirms a completed action with a check mark, a haptic and an announcement. */
-export function SuccessMessage({ title, message }: SuccessMessageProps) {
+export function SuccessMessage({ title, message }: SuccessMessageProps): ReactElement {
   const scale = useSharedValue(0.6);
   const markStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   useAnnouncement(joinLabel([title, message]));

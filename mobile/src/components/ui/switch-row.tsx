@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { Switch, View } from "react-native";
 
 import { useTheme } from "@/theme/theme-context";
@@ -12,7 +13,14 @@ interface SwitchRowProps extends Pick<ListRowProps, "title" | "leading" | "disab
 }
 
 /** The whole row is the control, because the native switch is under 44 points high. */
-export function SwitchRow({ title, subtitle, leading, value, onChange, disabled }: SwitchRowProps) {
+export function SwitchRow({
+  title,
+  subtitle,
+  leading,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
 
   return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import { View } from "react-native";
 
@@ -16,7 +17,13 @@ interface TextFieldProps extends TextInputProps {
   characterLimit?: number;
 }
 
-export function TextField({ hint, error, characterLimit, className, ...props }: TextFieldProps) {
+export function TextField({
+  hint,
+  error,
+  characterLimit,
+  className,
+  ...props
+}: TextFieldProps): ReactElement {
   useAnnouncement(error);
   const characterCount = countCharacters(props.value);
   const hasCounter = characterLimit !== undefined;

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import type { Ref } from "react";
+import type { ReactElement, Ref } from "react";
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -15,7 +15,7 @@ export interface TextInputProps extends Omit<NativeTextInputProps, "style"> {
 }
 
 /** An input with the theme's font and colors, and no frame. */
-export function TextInput({ label, className, ...props }: TextInputProps) {
+export function TextInput({ label, className, ...props }: TextInputProps): ReactElement {
   const { colors, scheme } = useTheme();
 
   return (

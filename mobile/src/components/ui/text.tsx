@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { useTextColor } from "@/theme/text-color";
@@ -17,7 +18,13 @@ export interface TextProps extends NativeTextProps {
   weight?: FontWeight;
 }
 
-export function Text({ variant = "body", tone = "default", weight, style, ...props }: TextProps) {
+export function Text({
+  variant = "body",
+  tone = "default",
+  weight,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const color = useTextColor(tone);
   const fontFamily = weight ? fontFamilies[weight] : typeScale[variant].fontFamily;
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { View, type ViewProps } from "react-native";
 
 import { useTheme } from "@/theme/theme-context";
@@ -8,7 +9,7 @@ interface TintedViewProps extends ViewProps {
 }
 
 /** A view whose background is the tint of `tone`. */
-export function TintedView({ tone, style, ...props }: TintedViewProps) {
+export function TintedView({ tone, style, ...props }: TintedViewProps): ReactElement {
   const { colors } = useTheme();
 
   return <View style={[{ backgroundColor: colors[tones[tone].tint] }, style]} {...props} />;

@@ -1,17 +1,17 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useEffect } from "react";
+import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 
 import { createTiming, durations } from "@/theme/motion";
+import { SurfaceTextColorContext } from "@/theme/text-color";
 import { useTheme } from "@/theme/theme-context";
 import type { Tone } from "@/theme/tones";
 
-import { IconTile } from "./icon-tile";
-import { Text } from "./text";
+import { IconText } from "./icon-text";
 
 const DISPLAY_DURATION_MS = 4000;
 
@@ -33,9 +33,9 @@ function clearToast(): void {
 }
 
 /** Draws toasts at the top, clear of the keyboard, the tab bar and pinned buttons. */
-export function ToastHost() {
+export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
-  const { shadows } = useTheme();
+  const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -59,16 +59,21 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View className="pointer-events-none absolute inset-x-3" style={{ top: insets.top + 4 }}>
+    <View className="pointer-events-none absolute inset-x-3" style={{ top: insets.top + 6 }}>
       <Animated.View style={animatedStyle}>
         <View
-          className="flex-row items-center gap-3 rounded-card border border-border bg-card p-2.5"
+          className="min-h-12 max-w-full justify-center self-center rounded-sheet bg-foreground px-4 py-2"
           style={shadows.floating}
         >
-          <IconTile icon={toast.tone === "success" ? CircleCheck : CircleAlert} tone={toast.tone} />
-          <Text role="alert" weight="medium" className="flex-1">
-            {toast.message}
-          </Text>
+          <SurfaceTextColorContext value={colors.background}>
+            <IconText
+              role="alert"
+              icon={toast.tone === "success" ? CircleCheck : CircleAlert}
+              weight="medium"
+            >
+              {toast.message}
+            </IconText>
+          </SurfaceTextColorContext>
         </View>
       </Animated.View>
     </View>

@@ -1,7 +1,12 @@
 import { useEffect } from "react";
-import { useWindowDimensions } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
-import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useWindowDimensions, type ViewStyle } from "react-native";
+import { Gesture, type PanGesture } from "react-native-gesture-handler";
+import {
+  type AnimatedStyle,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { createTiming } from "@/theme/motion";
@@ -15,8 +20,18 @@ interface SheetAnimationOptions {
   onClose: () => void;
 }
 
+interface SheetAnimation {
+  dragGesture: PanGesture;
+  scrimStyle: AnimatedStyle<ViewStyle>;
+  panelStyle: AnimatedStyle<ViewStyle>;
+}
+
 /** Slides the panel in and out with `visible`, and lets a downward drag call `onClose`. */
-export function useSheetAnimation({ visible, dismissible, onClose }: SheetAnimationOptions) {
+export function useSheetAnimation({
+  visible,
+  dismissible,
+  onClose,
+}: SheetAnimationOptions): SheetAnimation {
   const { height: windowHeight } = useWindowDimensions();
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);

@@ -33,7 +33,10 @@ function releaseLock(sheetId: string): boolean {
 }
 
 /** Presents a sheet's modal once no other is open, and keeps it for the exit animation. */
-export function useSheetPresentation(visible: boolean, onClosed?: () => void) {
+export function useSheetPresentation(
+  visible: boolean,
+  onClosed?: () => void,
+): { isPresented: boolean; handleDismiss: () => void } {
   const sheetId = useId();
   const { ownerId, isModalVisible } = useSheetLock();
   const isPresented = ownerId === sheetId && isModalVisible;
