@@ -30,8 +30,10 @@ defineScenes({
   },
   "no-active-card": {
     route,
-    arrange: ({ server }) =>
-      server.state.billing.punchCards.forEach((card) => (card.used = card.total)),
+    arrange: ({ server }) => {
+      server.state.billing.punchCards.forEach((card) => (card.used = card.total));
+      server.state.billing.invoices = [];
+    },
     readyText: "No credits to spend",
   },
   "without-invoices": {

@@ -26,7 +26,7 @@ export function ExpiryWarning({ card }: { card: PunchCard }): ReactElement | nul
     <InlineNotice
       tone="warning"
       icon={Hourglass}
-      message={formatExpiryWarning(card.creditsLeft, card.expiresOn, today)}
+      title={formatExpiryWarning(card.creditsLeft, card.expiresOn, today)}
       action={canBook ? { label: "Book a lesson", onPress: openBookTab } : contactAction}
       className="mt-3"
     />

@@ -12,22 +12,22 @@ import type { Invoice } from "@/types/api";
 import { getInvoiceBadge } from "./invoice-labels";
 
 export function InvoiceBalance({ invoice }: { invoice: Invoice }): ReactElement {
-  const isRefundDue = invoice.refundDueCents > 0;
+  const { label, amountCents } = getHeadline(invoice);
   return (
     <Card className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="label" tone="muted">
-          {isRefundDue ? "Refund due" : "Left to pay"}
+          {label}
         </Text>
         <StatusBadge {...getInvoiceBadge(invoice)} />
       </View>
       <Text
         variant="figure"
-        tone={isRefundDue ? "success" : "default"}
+        tone={invoice.refundDueCents > 0 ? "success" : "default"}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {formatMoney(isRefundDue ? invoice.refundDueCents : invoice.dueCents, invoice)}
+        {formatMoney(amountCents, invoice)}
       </Text>
       {invoice.dueCents > 0 ? (
         <PaymentProgress invoice={invoice} />
@@ -58,7 +58,14 @@ function PaymentProgress({ invoice }: { invoice: Invoice }): ReactElement {
   );
 }
 
+function getHeadline(invoice: Invoice): { label: string; amountCents: number } {
+  const { status, dueCents, paidCents, refundDueCents } = invoice;
+  if (refundDueCents > 0) return { label: "Refund due", amountCents: refundDueCents };
+  if (status === "Paid") return { label: "Amount paid", amountCents: paidCents };
+  return { label: "Left to pay", amountCents: dueCents };
+}
+
 function describeSettlement({ refundDueCents, status }: Invoice): string {
-  if (refundDueCents > 0) return "The center will pay this back to you.";
+  if (refundDueCents > 0) return "The center will pay this back.";
   return status === "Cancelled" ? "This invoice was credited in full." : "Paid in full. Thank you.";
 }

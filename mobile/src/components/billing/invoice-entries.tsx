@@ -6,7 +6,6 @@ import type { ReactElement } from "react";
 import { IconTile } from "@/components/ui/icon-tile";
 import { formatDate } from "@/lib/format-datetime";
 import { formatMoney } from "@/lib/money";
-import { joinDetails } from "@/lib/text";
 import type { Invoice } from "@/types/api";
 
 import { AmountRow } from "./amount-row";
@@ -19,7 +18,7 @@ export function InvoiceLines({ invoice }: { invoice: Invoice }): ReactElement {
         <AmountRow
           key={line.id}
           title={line.text}
-          subtitle={joinDetails([line.detail, line.creditNoteId && "Credited"])}
+          subtitle={[line.detail, line.creditNoteId && "Credited"]}
           amount={formatMoney(line.amountCents, invoice)}
         />
       ))}

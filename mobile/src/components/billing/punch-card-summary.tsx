@@ -7,6 +7,7 @@ import { GradientCard } from "@/components/ui/gradient-card";
 import { IconText } from "@/components/ui/icon-text";
 import { StatusBadge } from "@/components/ui/status-badge";
 import { Text } from "@/components/ui/text";
+import { useIsNarrow } from "@/components/ui/use-is-narrow";
 import { useStudentName } from "@/hooks/use-student-name";
 import { formatCount } from "@/lib/plural";
 import { joinDetails } from "@/lib/text";
@@ -18,6 +19,7 @@ import { formatExpiry, getPunchCardBadge } from "./punch-card-labels";
 /** A gradient card while the credits can be spent, and a plain one afterwards. */
 export function PunchCardSummary({ card }: { card: PunchCard }): ReactElement {
   const studentName = useStudentName(card.studentId);
+  const isNarrow = useIsNarrow();
   const isActive = card.state === "Active";
   const content = (
     <View className="gap-3">
@@ -42,7 +44,7 @@ export function PunchCardSummary({ card }: { card: PunchCard }): ReactElement {
       </View>
       {isActive && <CreditDots creditsLeft={card.creditsLeft} total={card.total} />}
       <IconText icon={CalendarClock} weight="medium" tone="muted">
-        {formatExpiry(card)}
+        {formatExpiry(card, isNarrow ? "shortWithYear" : "longWithYear")}
       </IconText>
     </View>
   );

@@ -86,5 +86,5 @@ function ValidityDate({
 
 function describeUsage({ state, validFrom }: RentalCard): string {
   const start = state === "Upcoming" ? ` from ${formatDate(validFrom, "long")}` : "";
-  return `Show this at the rental desk${start}. Works offline.`;
+  return `Show this at the rental desk${start}. Works\u00a0offline.`;
 }
