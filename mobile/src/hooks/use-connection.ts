@@ -1,7 +1,15 @@
-import { notifyManager, onlineManager, type Query, useQueryClient } from "@tanstack/react-query";
+import {
+  hashKey,
+  notifyManager,
+  onlineManager,
+  type Query,
+  type QueryCache,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { useCallback, useSyncExternalStore } from "react";
 
 import { isServingFallback } from "@/services/cache/query-client";
+import { queryRoots } from "@/services/cache/query-roots";
 
 export function useNetworkOnline(): boolean {
   return useSyncExternalStore(subscribeToNetwork, () => onlineManager.isOnline());
@@ -20,10 +28,21 @@ export function useOfflineUpdatedAt(): number | null {
     [queryCache],
   );
   return useSyncExternalStore(subscribe, () => {
-    const predicate = ({ state }: Query): boolean =>
-      isOnline ? isServingFallback(state) : state.data !== undefined;
-    const queries = queryCache.findAll({ type: "active", predicate });
+    const queries = isOnline
+      ? findFailedReads(queryCache)
+      : queryCache.findAll({ type: "active", predicate: ({ state }) => state.data !== undefined });
     return queries.length > 0 ? Math.min(...queries.map(({ state }) => state.dataUpdatedAt)) : null;
+  });
+}
+
+function findFailedReads(queryCache: QueryCache): Query[] {
+  const lastContactAt = queryCache.get(hashKey([queryRoots.me]))?.state.dataUpdatedAt ?? 0;
+  // A screen that reopens after an outage holds that outage's error until its refetch completes.
+  const hasObsoleteError = ({ state }: Query): boolean =>
+    state.fetchStatus === "fetching" && state.errorUpdatedAt < lastContactAt;
+  return queryCache.findAll({
+    type: "active",
+    predicate: (query) => isServingFallback(query.state) && !hasObsoleteError(query),
   });
 }
 

@@ -18,7 +18,7 @@ const ROUTE_FEATURES: Record<string, Feature[]> = {
   attachment: ["chat"],
 };
 
-export const TAB_NAMES = ["lessons", "book", "wallet", "messages", "more"] as const;
+const TAB_NAMES = ["lessons", "book", "wallet", "messages", "more"] as const;
 
 export type TabName = (typeof TAB_NAMES)[number];
 
@@ -26,7 +26,11 @@ export function isRouteAvailable(routeName: string, features: Feature[]): boolea
   return ROUTE_FEATURES[routeName]?.some((feature) => features.includes(feature)) ?? true;
 }
 
+export function getVisibleTabs(features: Feature[]): TabName[] {
+  return TAB_NAMES.filter((name) => isRouteAvailable(name, features));
+}
+
 /** Home is the first visible tab. */
 export function getHomePath(features: Feature[]): `/${TabName}` {
-  return `/${TAB_NAMES.find((name) => isRouteAvailable(name, features)) ?? "more"}`;
+  return `/${getVisibleTabs(features)[0] ?? "more"}`;
 }

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { STUDENT_EMAIL } from "../../dev/server/state/accounts";
 import { readStorage } from "../helpers/device";
 import { CACHE_WRITE_DELAY_MS, renderApp, type TestApp } from "../helpers/render-app";
-import { advanceTime } from "../helpers/time";
+import { actAndFlush, advanceTime } from "../helpers/time";
 
 async function expireSession(app: TestApp) {
   await advanceTime(CACHE_WRITE_DELAY_MS);
@@ -73,6 +73,36 @@ test("another account starts at Home with none of the first account's data", asy
 
   expect(screen).toHavePathname("/lessons");
   expect(JSON.stringify(await readStorage())).not.toMatch(/Anna Berger|Mia/);
+});
+
+describe("Change center with a queued message", () => {
+  async function pressChangeCenter() {
+    const app = await renderApp();
+    const { outbox } = app.services.messaging;
+    await app.setOnline(false);
+    await actAndFlush(() => outbox.setDraftText("We are running late"));
+    await actAndFlush(() => outbox.enqueueDraft());
+    await actAndFlush(() => app.services.session.endSession("expired"));
+    await app.restart();
+    await app.press("Change center");
+    return app;
+  }
+
+  test("warns before erasing it", async () => {
+    await pressChangeCenter();
+
+    expect(screen.getByText("1 message not sent yet")).toBeOnTheScreen();
+    expect(JSON.stringify(await readStorage())).toContain("We are running late");
+  });
+
+  test("erases it once confirmed", async () => {
+    const app = await pressChangeCenter();
+
+    await app.press("Change center anyway");
+
+    expect(screen).toHavePathname("/centers");
+    expect(JSON.stringify(await readStorage())).not.toContain("We are running late");
+  });
 });
 
 test("a device backup restored without its tokens asks for a sign-in", async () => {

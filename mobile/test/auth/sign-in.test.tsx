@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { readStorage } from "../helpers/device";
 import { renderApp } from "../helpers/render-app";
@@ -69,9 +70,12 @@ test("the session survives a restart", async () => {
 });
 
 test("a link to Sign-in leads Home while signed in", async () => {
-  await renderApp({ url: "/sign-in" });
+  const app = await renderApp();
+
+  await app.navigate("/sign-in");
 
   expect(screen).toHavePathname("/lessons");
+  expect(router.canDismiss()).toBe(false);
 });
 
 test("a link to a signed-in screen leads to Sign-in and requests no data", async () => {

@@ -1,3 +1,4 @@
 export default function stopServer() {
-  process.kill(Number(process.env.TEST_SERVER_PID));
+  // On SIGTERM, Uvicorn waits for every open connection.
+  process.kill(Number(process.env.TEST_SERVER_PID), "SIGKILL");
 }

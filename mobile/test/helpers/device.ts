@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState, type AppStateStatus } from "react-native";
 
-import { createEmitter } from "../../dev/gateways/emitter";
+import { createEmitter } from "@/lib/emitter";
 
 let appStateChanges = createEmitter<AppStateStatus>();
 

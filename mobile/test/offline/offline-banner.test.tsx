@@ -71,6 +71,20 @@ test("the banner clears by itself once the server answers again", async () => {
   expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen();
 });
 
+test("a screen that failed during an outage reopens with no banner after it", async () => {
+  const app = await renderApp({ url: "/invoices" });
+  app.server.addFault("GET /invoices", { drop: "request" });
+  await app.returnToForeground();
+  await app.press("Back");
+  app.server.clearFaults();
+  app.server.holdReplies("GET /invoices");
+  await app.returnToForeground();
+
+  await app.navigate("/invoices");
+
+  expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen();
+});
+
 test("a detail screen shows the banner too", async () => {
   const app = await renderApp({ url: "/invoices" });
 

@@ -1,5 +1,5 @@
-import { type Href, Redirect, useUnstableGlobalHref } from "expo-router";
-import { type ReactElement, useEffect, useState } from "react";
+import { type Href, Redirect, router, useFocusEffect, useUnstableGlobalHref } from "expo-router";
+import { type ReactElement, useCallback, useEffect, useState } from "react";
 
 import { useSelectedCenter } from "@/hooks/use-centers";
 import { useServices } from "@/hooks/use-services";
@@ -18,10 +18,16 @@ export function SignInRedirect(): ReactElement {
 }
 
 /** Leaves Sign-in for the saved URL, with Home beneath it, or else for Home. */
-export function ReturnRedirect(): ReactElement {
+export function ReturnRedirect(): null {
   const { returnUrl } = useServices().stores;
-  const [url] = useState(returnUrl.getState().url);
-  useEffect(() => returnUrl.setState({ url: null }), [returnUrl]);
   // The router produced this URL, so it is a valid Href.
-  return <Redirect href={(url ?? "/") as Href} withAnchor />;
+  const [href] = useState((returnUrl.getState().url ?? "/") as Href);
+  useFocusEffect(
+    useCallback(() => {
+      returnUrl.setState({ url: null });
+      // replace would mount a second Home when a link opens Sign-in over a running session.
+      router.dismissTo(href, { withAnchor: true });
+    }, [href, returnUrl]),
+  );
+  return null;
 }

@@ -48,7 +48,11 @@ export function CenterList({
         </>
       }
       ListEmptyComponent={
-        <QueryState query={query} skeleton={<ListSkeleton rowCount={4} />}>
+        <QueryState
+          query={query}
+          skeleton={<ListSkeleton rowCount={4} />}
+          offlineMessage="The list of centers will load as soon as you have a signal."
+        >
           {(allCenters) =>
             allCenters.length === 0 ? (
               <EmptyState

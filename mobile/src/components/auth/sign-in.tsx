@@ -7,15 +7,17 @@ import { Button } from "@/components/ui/button";
 import { IconText } from "@/components/ui/icon-text";
 import { useWriteDisabledReason } from "@/hooks/use-connection";
 import { useServices } from "@/hooks/use-services";
-import { useSignIn } from "@/hooks/use-session";
+import { useSessionStatus, useSignIn } from "@/hooks/use-session";
 import type { Center } from "@/types/api";
 
+import { EndSessionButton } from "./end-session-button";
 import { SignInHero } from "./sign-in-hero";
 import { SignInNotice } from "./sign-in-notice";
 
 export function SignIn({ center }: { center: Center }): ReactElement {
   const { session } = useServices();
   const insets = useSafeAreaInsets();
+  const status = useSessionStatus();
   const signIn = useSignIn(center);
   const disabledReason = useWriteDisabledReason("sign in");
   return (
@@ -23,7 +25,7 @@ export function SignIn({ center }: { center: Center }): ReactElement {
       bounces={false}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
     >
-      <SignInHero center={center} />
+      <SignInHero center={center} hasTagline={status === "signedOut" && !signIn.error} />
       <View className="gap-3 px-page pb-3">
         <SignInNotice center={center} error={signIn.error} />
         <Button
@@ -39,11 +41,10 @@ export function SignIn({ center }: { center: Center }): ReactElement {
             </IconText>
           </View>
         )}
-        <Button
-          variant="plain"
+        <EndSessionButton
           label="Change center"
           disabled={signIn.isPending}
-          onPress={() => void session.changeCenter()}
+          endSession={session.changeCenter}
         />
       </View>
     </ScrollView>

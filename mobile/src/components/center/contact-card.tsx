@@ -14,22 +14,22 @@ export function ContactCard({ center }: { center: Center }): ReactElement {
     <Card variant="rows">
       {callAction && (
         <ListRow
-          title={center.phone}
-          subtitle="Call"
+          title="Call"
+          subtitle={center.phone}
           leading={<IconTile icon={callAction.icon} tone="success" />}
           onPress={callAction.onPress}
         />
       )}
       <ListRow
-        title={center.email}
-        subtitle="Send an e-mail"
+        title="Send an e-mail"
+        subtitle={center.email}
         leading={<IconTile icon={emailAction.icon} tone="info" />}
         onPress={emailAction.onPress}
       />
       {center.address !== "" && (
         <ListRow
-          title={center.address}
-          subtitle="Address"
+          title="Address"
+          subtitle={center.address}
           leading={<IconTile icon={MapPin} tone="primary" />}
         />
       )}

@@ -2,11 +2,9 @@ import { router } from "expo-router";
 
 import type { TabName } from "@/services/features";
 
-/** Works from any signed-in screen. From a detail screen, `navigate` would push a second Home. */
+/** Opens a tab from any signed-in screen. */
 export function openTab(path: `/${TabName}`): void {
-  if (router.canDismiss()) {
-    router.dismissTo(path);
-  } else {
-    router.navigate(path);
-  }
+  // From a detail screen, navigate alone would push a second Home. On a tab, dismissTo is a no-op.
+  router.dismissTo(path);
+  router.navigate(path);
 }

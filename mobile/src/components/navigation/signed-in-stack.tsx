@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
+import { EndSessionButton } from "@/components/auth/end-session-button";
 import { MessagingEffects } from "@/components/messages/messaging-effects";
 import { NotificationEffects } from "@/components/notifications/notification-effects";
 import { QueryState } from "@/components/query/query-state";
-import { Button } from "@/components/ui/button";
 import { ListSkeleton } from "@/components/ui/list-skeleton";
 import { useOfflinePrefetch } from "@/hooks/prefetch/use-offline-prefetch";
 import { MeContext, useMeQuery } from "@/hooks/use-me";
@@ -25,9 +25,7 @@ export function SignedInStack(): ReactElement {
         <QueryState query={meQuery} skeleton={<ListSkeleton hasHero rowCount={4} />}>
           {() => null}
         </QueryState>
-        {meQuery.isError && (
-          <Button variant="plain" label="Sign out" onPress={() => void session.signOut()} />
-        )}
+        {meQuery.isError && <EndSessionButton label="Sign out" endSession={session.signOut} />}
       </CenteredScreen>
     );
   }

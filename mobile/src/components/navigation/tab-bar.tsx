@@ -9,8 +9,9 @@ import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { useTabBarLayout } from "@/components/ui/use-tab-bar-layout";
+import { useCenter } from "@/hooks/use-me";
 import { useUnreadMessageCount } from "@/hooks/use-unread-message-count";
-import type { TabName } from "@/services/features";
+import { isRouteAvailable, type TabName } from "@/services/features";
 import { TAB_BAR_HEIGHT } from "@/theme/layout";
 import { useTheme } from "@/theme/theme-context";
 
@@ -25,6 +26,7 @@ const TABS: Record<string, TabAppearance> = {
 } satisfies Record<TabName, TabAppearance>;
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
+  const { features } = useCenter();
   const { shadows } = useTheme();
   const { bottomOffset } = useTabBarLayout();
   const unreadMessageCount = useUnreadMessageCount();
@@ -39,7 +41,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
       style={[shadows.floating, { bottom: bottomOffset, height: TAB_BAR_HEIGHT }]}
     >
       {state.routes.map(({ key, name }, index) => {
-        const tab = TABS[name];
+        const tab = isRouteAvailable(name, features) && TABS[name];
         return (
           tab && (
             <TabButton

@@ -23,6 +23,7 @@ interface PagedListProps<Row> extends FlashListProps<Row> {
   screenType: "tab" | "detail";
   skeleton: ReactNode;
   empty: ReactNode;
+  offlineMessage?: string;
   ref?: Ref<FlashListRef<Row>>;
 }
 
@@ -31,6 +32,7 @@ export function PagedList<Row>({
   screenType,
   skeleton,
   empty,
+  offlineMessage,
   ...listProps
 }: PagedListProps<Row>): ReactElement {
   const refresh = useRefresh();
@@ -48,7 +50,7 @@ export function PagedList<Row>({
         }
       }}
       ListEmptyComponent={
-        <QueryState query={query} skeleton={skeleton}>
+        <QueryState query={query} skeleton={skeleton} offlineMessage={offlineMessage}>
           {() => empty}
         </QueryState>
       }

@@ -15,11 +15,18 @@ export interface QueryResult<Data> {
 interface QueryStateProps<Data> {
   query: QueryResult<Data>;
   skeleton: ReactNode;
+  /** Replaces the default, which says that the data is not saved on the phone yet. */
+  offlineMessage?: string;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the query's data, also from the cache after a failed read, or else why it has none. */
-export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactNode {
+export function QueryState<Data>({
+  query,
+  skeleton,
+  offlineMessage,
+  children,
+}: QueryStateProps<Data>): ReactNode {
   const { data, error } = query;
   const refetch = (): void => void query.refetch();
 
@@ -30,7 +37,7 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
     return children(data);
   }
   if (hasErrorCode(error, "network_error", "timeout")) {
-    return <OfflineState onRetry={refetch} />;
+    return <OfflineState message={offlineMessage} onRetry={refetch} />;
   }
   if (error) {
     return <ErrorState message={getErrorMessage(error).message} onRetry={refetch} />;

@@ -17,7 +17,7 @@ const UNEXPECTED: ErrorMessage = {
 
 export const INACTIVE_ACCOUNT: ErrorMessage = {
   title: "No active account at this center",
-  message: "Ask the center to activate your account, or choose another center.",
+  message: "Ask the center to activate your account.",
 };
 
 const MESSAGES: Partial<Record<ApiErrorCode, ErrorMessage>> = {

@@ -9,7 +9,7 @@ import { queryRoots } from "./query-roots";
 export const CACHE_VERSION = "1";
 /** In UTF-16 code units of at most 3 UTF-8 bytes each. Android cannot read a row over 2 MB. */
 const MAX_CACHE_LENGTH = 600_000;
-export const MAX_STORED_PAGE_COUNT = 3;
+const MAX_STORED_PAGE_COUNT = 3;
 
 type StoredQuery = DehydratedState["queries"][number];
 

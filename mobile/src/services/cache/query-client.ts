@@ -1,11 +1,11 @@
-import { QueryClient } from "@tanstack/react-query";
+import { type Query, QueryClient } from "@tanstack/react-query";
 
 import { isServerUnavailable } from "../api/api-error";
 import { type QueryRoot, TRANSIENT_QUERY_ROOTS } from "./query-roots";
 
 const STALE_TIME_MS = 30_000;
 const TRANSIENT_GC_TIME_MS = 5 * 60_000;
-export const FAILED_READ_RETRY_MS = 10_000;
+const FAILED_READ_RETRY_MS = 10_000;
 
 /** True when a query shows cached data because its last read got no answer. */
 export function isServingFallback(state: { data: unknown; error: unknown }): boolean {
@@ -35,9 +35,18 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
-/** Marks every query under `roots` stale, and resolves when the mounted ones have refetched. */
+/**
+ * Marks every query under `roots` stale, and resolves when the mounted ones have refetched.
+ * A query with `meta.refetchWhenInactive` also refetches unmounted, so its offline copy is current.
+ */
 export function invalidateRoots(queryClient: QueryClient, ...roots: QueryRoot[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => roots.some((root) => root === queryKey[0]),
+  const hasRoot = ({ queryKey }: Query): boolean => roots.some((root) => root === queryKey[0]);
+  const mountedRefetch = queryClient.invalidateQueries({ predicate: hasRoot });
+  void queryClient.refetchQueries({
+    type: "inactive",
+    // A query restored from storage has no queryFn until its first use.
+    predicate: (query) =>
+      hasRoot(query) && Boolean(query.meta?.refetchWhenInactive && query.options.queryFn),
   });
+  return mountedRefetch;
 }

@@ -6,7 +6,7 @@ import { renderGuardedRoute } from "@/components/navigation/route-guard";
 import { TabBar } from "@/components/navigation/tab-bar";
 import { ConnectionBanner } from "@/components/query/connection-banner";
 import { useCenter } from "@/hooks/use-me";
-import { isRouteAvailable, TAB_NAMES } from "@/services/features";
+import { getVisibleTabs } from "@/services/features";
 import { useTheme } from "@/theme/theme-context";
 
 export default function TabsLayout(): ReactElement {
@@ -21,10 +21,9 @@ export default function TabsLayout(): ReactElement {
         screenLayout={renderGuardedRoute}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
       >
-        {TAB_NAMES.map((name) => (
-          <Tabs.Protected key={name} guard={isRouteAvailable(name, features)}>
-            <Tabs.Screen name={name} />
-          </Tabs.Protected>
+        {/* This order makes Home the target of Android's Back. Hidden tabs follow, and redirect. */}
+        {getVisibleTabs(features).map((name) => (
+          <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
     </>
