@@ -6,15 +6,17 @@ import { registerApp } from "@/register-app";
 import type { Gateways } from "@/services/gateways/gateways";
 
 import { createDevGateways } from "./gateways/dev-gateways";
+import { routeGlobalFetch } from "./global-fetch";
 import { startScene } from "./scene";
 import { startMemoryApp } from "./start-memory-app";
 
 function createGateways(): Gateways {
-  if (window.sceneSetup) return startScene(window.sceneSetup).gateways;
-  if (process.env.EXPO_PUBLIC_SERVER === "memory") {
-    return startMemoryApp({ signedInAs: null }).gateways;
-  }
-  return createDevGateways();
+  const { sceneSetup } = window;
+  if (!sceneSetup && process.env.EXPO_PUBLIC_SERVER !== "memory") return createDevGateways();
+
+  const { gateways } = sceneSetup ? startScene(sceneSetup) : startMemoryApp({ signedInAs: null });
+  routeGlobalFetch(gateways.server);
+  return gateways;
 }
 
 // In the browser preview, the sign-in popup loads this bundle only to return its code.

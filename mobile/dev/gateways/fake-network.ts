@@ -1,6 +1,5 @@
+import { createEmitter } from "@/lib/emitter";
 import type { NetworkGateway } from "@/services/gateways/network-gateway";
-
-import { createEmitter } from "./emitter";
 
 export interface FakeNetwork extends NetworkGateway {
   isOnline(): boolean;

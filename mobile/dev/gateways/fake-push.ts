@@ -1,3 +1,4 @@
+import { createEmitter } from "@/lib/emitter";
 import { selectPendingReminders } from "@/services/gateways/pending-reminders";
 import type {
   PermissionStatus,
@@ -5,8 +6,6 @@ import type {
   PushNotification,
   ScheduledReminder,
 } from "@/services/gateways/push-gateway";
-
-import { createEmitter } from "./emitter";
 
 export interface FakePush extends PushGateway {
   permissionStatus: PermissionStatus;

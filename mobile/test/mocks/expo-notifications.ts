@@ -1,4 +1,4 @@
-import { createEmitter } from "../../dev/gateways/emitter";
+import { createEmitter } from "@/lib/emitter";
 
 function createNotificationSystem() {
   return {
