@@ -1,3 +1,4 @@
+import { type BookingServices, createBookingServices } from "./booking/booking-services";
 import { type CoreServices, createCoreServices } from "./core-services";
 import type { Gateways } from "./gateways/gateways";
 import { createMessagingServices, type MessagingServices } from "./messaging/messaging-services";
@@ -9,6 +10,7 @@ import { createSocketClient, type SocketClient } from "./socket/socket-client";
 
 export interface Services extends CoreServices {
   socket: SocketClient;
+  booking: BookingServices;
   messaging: MessagingServices;
   notifications: NotificationServices;
 }
@@ -20,6 +22,7 @@ export function createServices(gateways: Gateways): Services {
   return {
     ...core,
     socket,
+    booking: createBookingServices(core),
     messaging: createMessagingServices(core, socket),
     notifications: createNotificationServices(core),
   };

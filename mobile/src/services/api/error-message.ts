@@ -1,3 +1,5 @@
+import type { BookingRefusal } from "@/types/api";
+
 import { ApiError, type ApiErrorCode, isServerUnavailable } from "./api-error";
 
 export interface ErrorMessage {
@@ -32,6 +34,7 @@ const MESSAGES: Partial<Record<ApiErrorCode, ErrorMessage>> = {
   unsupported_media: { title: "Can’t send this file", message: "Choose another photo." },
   time_clash: { title: "Time clash", message: "This overlaps another booked lesson." },
   slot_full: { title: "Slot just filled", message: "Someone else took the last place." },
+  slot_not_full: { title: "A place just opened", message: "You can book this lesson now." },
   slot_started: { title: "Lesson already started", message: "Choose a later lesson." },
   slot_cancelled: { title: "Lesson cancelled", message: "The center has cancelled this lesson." },
   insufficient_credits: {
@@ -52,7 +55,12 @@ export function getErrorMessage(error: unknown): ErrorMessage {
   return message ?? (isServerUnavailable(error) ? UNAVAILABLE : UNEXPECTED);
 }
 
-/** The same words as one string, for a toast or a `ConfirmSheet`. */
+/** The user's words for a refusal that a quote predicts. */
+export function getRefusalMessage(refusal: BookingRefusal): ErrorMessage {
+  return MESSAGES[refusal] ?? UNEXPECTED;
+}
+
+/** An error's words as one string, for a toast or a `ConfirmSheet`. */
 export function formatError(error: unknown): string {
   const { title, message } = getErrorMessage(error);
   return `${title}. ${message}`;
