@@ -52,9 +52,12 @@ class Slot(models.Model):
         null=True, blank=True, validators=COUNT_VALIDATORS
     )
     price_cents = models.PositiveIntegerField(null=True, blank=True, validators=AMOUNT_VALIDATORS)
-    cancelled_at = models.DateTimeField(null=True, blank=True, db_index=True)
+    cancelled_at = models.DateTimeField(null=True, blank=True)
     cancel_reason = models.CharField(max_length=MAX_REASON_LENGTH, blank=True)
     is_cancelled_with_refund = models.BooleanField(default=False)
+    # True until every booking of a cancelled slot is cancelled. `cancelled_at` must stay unindexed,
+    # or MySQL picks that index for `IS NULL` and sorts the whole table to list one page.
+    is_cancellation_pending = models.BooleanField(default=False, db_index=True)
 
     class Meta:
         indexes = [

@@ -1,10 +1,11 @@
 from rest_framework import serializers
 
+from slopeday.common.row_serializer import RowSerializer
 from slopeday.common.serializers import CenterDateTimeField, IdField
 from slopeday.lessons.models import Discipline, Slot
 
 
-class SlotSerializer(serializers.Serializer[Slot]):
+class SlotSerializer(RowSerializer[Slot]):
     id = IdField()
     centerId = IdField(source="center_id")
     title = serializers.CharField()

@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from datetime import datetime, timedelta
 
 from django.db import models
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
 from django.utils import timezone
 
 from slopeday.accounts.models import Account
@@ -24,9 +24,10 @@ def list_detailed_bookings() -> QuerySet[Booking]:
         "slot__level",
         "slot__instructor",
         "punch_card",
-        "invoice_line__invoice",
         "evaluation__previous_level",
         "evaluation__new_level",
+    ).annotate(
+        invoice_id=F("invoice_line__invoice"), invoice_number=F("invoice_line__invoice__number")
     )
 
 

@@ -6,7 +6,7 @@ from django.db.models import Count, F, FilteredRelation, Q, QuerySet
 from django.utils import timezone
 
 from slopeday.accounts.models import Student
-from slopeday.bookings.models import ACTIVE_WAITLIST_STATES, BookingState
+from slopeday.bookings.models import BookingState, WaitlistState
 from slopeday.centers.models import Center
 from slopeday.lessons.models import Slot
 
@@ -65,9 +65,12 @@ def _filter_slots(center: Center, slot_filter: SlotFilter) -> QuerySet[Slot]:
 
 def _annotate_student_state(slots: QuerySet[Slot], student: Student) -> QuerySet[Slot]:
     is_own_booking = Q(bookings__student=student, bookings__state=BookingState.BOOKED)
-    is_own_entry = Q(
-        waitlist_entries__student=student, waitlist_entries__state__in=ACTIVE_WAITLIST_STATES
+    is_waiting = Q(waitlist_entries__state=WaitlistState.WAITING)
+    is_offered = Q(
+        waitlist_entries__state=WaitlistState.OFFERED,
+        waitlist_entries__offer_expires_at__gt=timezone.now(),
     )
+    is_own_entry = Q(waitlist_entries__student=student) & (is_waiting | is_offered)
     return slots.annotate(
         own_booking=FilteredRelation("bookings", condition=is_own_booking),
         own_entry=FilteredRelation("waitlist_entries", condition=is_own_entry),

@@ -1,14 +1,14 @@
 from datetime import datetime
+from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from slopeday.billing.models import Invoice
 from slopeday.billing.serializers import PunchCardSerializer
 from slopeday.bookings.models import Booking, BookingState, CancelledBy, Evaluation, SkillScore
 from slopeday.bookings.models.evaluation import MAX_SCORE, MIN_SCORE
 from slopeday.bookings.serializers.common import ChargeSerializer
 from slopeday.centers.models import Feature
+from slopeday.common.row_serializer import RowSerializer
 from slopeday.common.serializers import CenterDateTimeField, IdField
 from slopeday.lessons.serializers import SlotSerializer
 
@@ -18,7 +18,7 @@ class SkillScoreSerializer(serializers.Serializer[SkillScore]):
     score = serializers.IntegerField(min_value=MIN_SCORE, max_value=MAX_SCORE)
 
 
-class EvaluationSerializer(serializers.Serializer[Evaluation]):
+class EvaluationSerializer(RowSerializer[Evaluation]):
     id = IdField()
     bookingId = IdField(source="booking_id")
     skills = SkillScoreSerializer(many=True)
@@ -30,7 +30,7 @@ class EvaluationSerializer(serializers.Serializer[Evaluation]):
     levelRaised = serializers.BooleanField(source="is_level_raised")
 
 
-class CancellationSerializer(serializers.Serializer[Booking]):
+class CancellationSerializer(RowSerializer[Booking]):
     cancelledAt = CenterDateTimeField(source="cancelled_at")
     cancelledBy = serializers.ChoiceField(CancelledBy.choices, source="cancelled_by")
     reason = serializers.CharField(source="cancel_reason")
@@ -45,7 +45,7 @@ class CancelDeadlineField(CenterDateTimeField):
         return instance.slot.get_cancel_deadline(self.context["center"])
 
 
-class BookingSerializer(serializers.Serializer[Booking]):
+class BookingSerializer(RowSerializer[Booking]):
     id = IdField()
     studentId = IdField(source="student_id")
     slotId = IdField(source="slot_id")
@@ -55,26 +55,18 @@ class BookingSerializer(serializers.Serializer[Booking]):
     charge = ChargeSerializer(help_text="What was charged, which is what a cancel refunds.")
     punchCardId = IdField(source="punch_card_id", allow_null=True)
     punchCard = PunchCardSerializer(source="punch_card", allow_null=True)
-    invoiceId = serializers.SerializerMethodField("get_invoice_id")
-    invoiceNumber = serializers.SerializerMethodField("get_invoice_number")
+    invoiceId = IdField(source="invoice_id", allow_null=True)
+    invoiceNumber = serializers.CharField(source="invoice_number", allow_null=True)
     cancelDeadline = CancelDeadlineField(help_text="Inclusive.")
     canCancel = serializers.SerializerMethodField("is_cancellable")
     cancellation = CancellationSerializer(allow_null=True)
     evaluation = EvaluationSerializer(allow_null=True)
 
-    @extend_schema_field(IdField(allow_null=True))
-    def get_invoice_id(self, booking: Booking) -> str | None:
-        invoice = self._get_visible_invoice(booking)
-        return str(invoice.pk) if invoice else None
-
-    def get_invoice_number(self, booking: Booking) -> str | None:
-        invoice = self._get_visible_invoice(booking)
-        return invoice.number if invoice else None
-
     def is_cancellable(self, booking: Booking) -> bool:
         return booking.is_cancellable(self.context["center"])
 
-    def _get_visible_invoice(self, booking: Booking) -> Invoice | None:
-        if booking.invoice_line and self.context["center"].has_feature(Feature.INVOICES):
-            return booking.invoice_line.invoice
-        return None
+    def to_representation(self, instance: Booking) -> dict[str, Any]:
+        data = super().to_representation(instance)
+        if not self.context["center"].has_feature(Feature.INVOICES):
+            data.update(invoiceId=None, invoiceNumber=None)
+        return data

@@ -4,6 +4,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from slopeday.bookings.models import Charge, ChargeKind
+from slopeday.common.row_serializer import RowSerializer
 from slopeday.common.serializers import IdField
 
 
@@ -16,7 +17,7 @@ class StudentSlotInputSerializer(serializers.Serializer[Any]):
     slotId = IdField(source="slot_id")
 
 
-class ChargeSerializer(serializers.Serializer[Charge]):
+class ChargeSerializer(RowSerializer[Charge]):
     kind = serializers.SerializerMethodField()
     credits = serializers.IntegerField()
     amountCents = serializers.IntegerField(source="amount_cents")

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from slopeday.bookings.models import LessonRequest, LessonRequestState
 from slopeday.bookings.models.lesson_request import MAX_NOTE_LENGTH
+from slopeday.common.row_serializer import RowSerializer
 from slopeday.common.serializers import CenterDateTimeField, IdField
 from slopeday.lessons.models import Discipline
 
@@ -23,7 +24,7 @@ class LessonRequestInputSerializer(serializers.Serializer[Any]):
     note = serializers.CharField(required=False, allow_blank=True, max_length=MAX_NOTE_LENGTH)
 
 
-class LessonRequestSerializer(serializers.Serializer[LessonRequest]):
+class LessonRequestSerializer(RowSerializer[LessonRequest]):
     id = IdField()
     studentId = IdField(source="student_id")
     discipline = serializers.ChoiceField(Discipline.choices)

@@ -4,19 +4,16 @@ from collections import Counter
 from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import TypeVar
-
-from django.db.models import Model, QuerySet
 
 from slopeday.accounts.models import Account, Student
 from slopeday.billing.models import CHARGE_ORDER, PunchCard, PunchCardState
 from slopeday.bookings.models import Charge, WaitlistEntry, WaitlistState
 from slopeday.bookings.selectors.bookings import list_clashing_bookings
 from slopeday.bookings.selectors.waitlist import list_active_entries
+from slopeday.centers.models import Center
 from slopeday.common.errors import ErrorCode, NotFoundError
+from slopeday.common.transactions import lock_rows
 from slopeday.lessons.models import Slot
-
-ModelT = TypeVar("ModelT", bound=Model)
 
 
 @dataclass
@@ -81,20 +78,10 @@ def load_inventory(
     *, account: Account, student_ids: Collection[int], slot_ids: Collection[int], lock: bool
 ) -> Inventory:
     """Load the account's students, their cards and the center's slots. Any other id is a 404."""
-    student_rows = account.students.order_by("pk")
-    slot_rows = account.center.slots.order_by("pk")
-    # Any order is safe here: whoever locks several cards holds the locks on their students.
-    card_rows = PunchCard.objects.filter(student__in=student_ids).order_by(*CHARGE_ORDER)
-    if lock:
-        student_rows = student_rows.select_for_update()
-        slot_rows = slot_rows.select_for_update()
-        card_rows = card_rows.select_for_update()
-    else:
-        slot_rows = slot_rows.select_related("level", "instructor")
-
-    students = _get_rows_by_id(student_rows, student_ids)
-    slots = _get_rows_by_id(slot_rows, slot_ids)
-    cards = list(card_rows) if any(slot.price_credits for slot in slots.values()) else []
+    students = _load_students(account, student_ids, lock)
+    slots = _load_slots(account.center, slot_ids, lock)
+    has_credit_price = any(slot.price_credits for slot in slots.values())
+    cards = _load_cards(student_ids, lock) if has_credit_price else []
     today = account.center.get_local_date()
     waitlisted_slot_ids = [slot.pk for slot in slots.values() if slot.held or slot.waiting]
     bookings = list_clashing_bookings(
@@ -113,10 +100,28 @@ def load_inventory(
     )
 
 
-def _get_rows_by_id(queryset: QuerySet[ModelT], ids: Collection[int]) -> dict[int, ModelT]:
-    rows = {row.pk: row for row in queryset.filter(pk__in=ids)}
-    if missing_ids := sorted(set(ids) - rows.keys()):
-        raise NotFoundError(
-            ErrorCode.NOT_FOUND, f"No {queryset.model.__name__} matches the ids {missing_ids}."
-        )
-    return rows
+# The owner is checked after the query: a second condition would let MySQL choose another index,
+# and so lock the rows in another order.
+def _load_students(account: Account, ids: Collection[int], lock: bool) -> dict[int, Student]:
+    students = lock_rows(Student, ids) if lock else Student.objects.in_bulk(ids)
+    for student_id in ids:
+        if student_id not in students or students[student_id].account_id != account.pk:
+            raise NotFoundError(ErrorCode.NOT_FOUND, f"The account has no student {student_id}.")
+        students[student_id].account = account
+    return students
+
+
+def _load_slots(center: Center, ids: Collection[int], lock: bool) -> dict[int, Slot]:
+    detailed_slots = Slot.objects.select_related("level", "instructor")
+    slots = lock_rows(Slot, ids) if lock else detailed_slots.in_bulk(ids)
+    for slot_id in ids:
+        if slot_id not in slots or slots[slot_id].center_id != center.pk:
+            raise NotFoundError(ErrorCode.NOT_FOUND, f"The center has no slot {slot_id}.")
+        slots[slot_id].center = center
+    return slots
+
+
+def _load_cards(student_ids: Collection[int], lock: bool) -> list[PunchCard]:
+    # Any order is safe here: whoever locks several cards holds the locks on their students.
+    cards = PunchCard.objects.filter(student__in=student_ids).order_by(*CHARGE_ORDER)
+    return list(cards.select_for_update() if lock else cards)

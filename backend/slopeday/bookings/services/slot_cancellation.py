@@ -5,7 +5,7 @@ its own, so an interrupted run can be resumed.
 """
 
 from collections.abc import Iterable
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from django.db.models import Q, QuerySet
 from django.utils import timezone
@@ -19,8 +19,6 @@ from slopeday.bookings.services.waitlist_offers import set_entry_state
 from slopeday.common.transactions import lock_rows, run_in_transaction
 from slopeday.lessons.models import Slot
 from slopeday.lessons.validation import validate_reason
-
-RESUME_PERIOD = timedelta(days=7)
 
 
 def list_affected_bookings(slots: Iterable[Slot]) -> QuerySet[Booking]:
@@ -43,24 +41,29 @@ def cancel_slots(*, slots: Iterable[Slot], reason: str, refund: bool) -> int:
 
 def resume_slot_cancellations() -> None:
     """Cancel the bookings that an interrupted `cancel_slots` left."""
-    _cancel_bookings(Slot.objects.filter(cancelled_at__gt=timezone.now() - RESUME_PERIOD))
+    _cancel_bookings(list(Slot.objects.filter(is_cancellation_pending=True)))
 
 
 @run_in_transaction
 def _mark_slots_cancelled(slot_ids: list[int], reason: str, refund: bool) -> list[Slot]:
     slots = lock_rows(Slot, slot_ids)
-    Slot.objects.filter(
-        pk__in=[slot.pk for slot in slots.values() if not slot.cancelled_at]
-    ).update(cancelled_at=timezone.now(), cancel_reason=reason, is_cancelled_with_refund=refund)
+    active_slot_ids = [slot.pk for slot in slots.values() if not slot.cancelled_at]
+    Slot.objects.filter(pk__in=active_slot_ids).update(
+        cancelled_at=timezone.now(),
+        cancel_reason=reason,
+        is_cancelled_with_refund=refund,
+        is_cancellation_pending=True,
+    )
     for entry in list_active_entries(slot_ids):
         set_entry_state(entry=entry, slot=slots[entry.slot_id], state=WaitlistState.CANCELLED)
     return list(slots.values())
 
 
-def _cancel_bookings(slots: Iterable[Slot]) -> int:
+def _cancel_bookings(slots: list[Slot]) -> int:
     bookings = list(list_affected_bookings(slots))
     for booking in bookings:
         _cancel_booking(booking)
+    Slot.objects.filter(pk__in=[slot.pk for slot in slots]).update(is_cancellation_pending=False)
     return len(bookings)
 
 

@@ -52,7 +52,7 @@ def describe_bookings(bookings: Sequence[Booking]) -> str:
 
 def describe_new_booking(booking: Booking) -> str:
     slot = booking.slot
-    meeting = f"Meet {slot.instructor.first_name} at {slot.meeting_point}"
+    meeting = f"Meeting point: {slot.meeting_point}"
     return join_sentences(describe_lesson(slot), meeting, _describe_charge(booking))
 
 
