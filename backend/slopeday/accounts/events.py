@@ -4,6 +4,7 @@ Delivery is at most once and a Redis failure is only logged: the app refetches o
 """
 
 import asyncio
+from collections.abc import Iterable
 from typing import Any
 
 from asgiref.sync import async_to_sync
@@ -11,6 +12,8 @@ from channels.layers import get_channel_layer
 from django.db import transaction
 
 PUBLISH_TIMEOUT_SECONDS = 1
+
+GroupMessage = tuple[str, dict[str, Any]]
 
 
 def get_account_group(account_id: int) -> str:
@@ -23,20 +26,31 @@ def get_center_group(center_id: int) -> str:
 
 def publish_event(*, account_id: int, event: dict[str, Any]) -> None:
     """Send `event` as a JSON frame to the account's sockets once the transaction commits."""
-    _send_after_commit(get_account_group(account_id), {"type": "forward.event", "event": event})
+    publish_events(events=[(account_id, event)])
+
+
+def publish_events(*, events: Iterable[tuple[int, dict[str, Any]]]) -> None:
+    """Publish `(account_id, event)` pairs. Each call opens one Redis connection."""
+    _send_after_commit(
+        [
+            (get_account_group(account_id), {"type": "forward.event", "event": event})
+            for account_id, event in events
+        ]
+    )
 
 
 def request_access_check(*, group: str) -> None:
     """Make a group's sockets recheck their session, account status and feature flags."""
-    _send_after_commit(group, {"type": "check.access"})
+    _send_after_commit([(group, {"type": "check.access"})])
 
 
-def _send_after_commit(group: str, message: dict[str, Any]) -> None:
-    transaction.on_commit(lambda: async_to_sync(_send_to_group)(group, message), robust=True)
+def _send_after_commit(messages: list[GroupMessage]) -> None:
+    transaction.on_commit(lambda: async_to_sync(_send_to_groups)(messages), robust=True)
 
 
-async def _send_to_group(group: str, message: dict[str, Any]) -> None:
+async def _send_to_groups(messages: list[GroupMessage]) -> None:
     channel_layer = get_channel_layer()
     assert channel_layer is not None
-    async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-        await channel_layer.group_send(group, message)
+    for group, message in messages:
+        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+            await channel_layer.group_send(group, message)

@@ -1,8 +1,10 @@
 """Publishes new notifications to open sockets and queues their relay requests."""
 
+from typing import Any
+
 from django.db.models import prefetch_related_objects
 
-from slopeday.accounts.events import publish_event
+from slopeday.accounts.events import publish_events
 from slopeday.notifications.batches import process_in_batches
 from slopeday.notifications.models import Notification, RelayRequest
 from slopeday.notifications.policies import is_visible, should_alert
@@ -17,8 +19,9 @@ def dispatch_pending_notifications() -> None:
 
 def _dispatch_batch(notifications: list[Notification]) -> None:
     prefetch_related_objects(notifications, "account__center", "account__device_sessions")
-    for notification in filter(is_visible, notifications):
-        _publish_notification(notification)
+    publish_events(
+        events=[(row.account_id, _build_event(row)) for row in notifications if is_visible(row)]
+    )
     RelayRequest.objects.bulk_create(
         RelayRequest(notification=notification, device_session_id=device_session.pk)
         for notification in filter(should_alert, notifications)
@@ -27,10 +30,7 @@ def _dispatch_batch(notifications: list[Notification]) -> None:
     Notification.objects.filter(pk__in=[row.pk for row in notifications]).update(is_dispatched=True)
 
 
-def _publish_notification(notification: Notification) -> None:
+def _build_event(notification: Notification) -> dict[str, Any]:
     event = {"notification": notification, "should_alert": should_alert(notification)}
     context = {"center": notification.account.center}
-    publish_event(
-        account_id=notification.account_id,
-        event=NotificationNewEventSerializer(event, context=context).data,
-    )
+    return NotificationNewEventSerializer(event, context=context).data

@@ -117,7 +117,9 @@ class Migration(migrations.Migration):
                 ("refresh_generation", models.PositiveIntegerField(default=0)),
                 (
                     "push_token",
-                    models.CharField(blank=True, db_collation="utf8mb4_bin", max_length=512),
+                    models.CharField(
+                        blank=True, db_collation="utf8mb4_bin", db_index=True, max_length=512
+                    ),
                 ),
                 ("created_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("expires_at", models.DateTimeField(db_index=True)),

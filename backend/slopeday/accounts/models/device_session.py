@@ -13,7 +13,9 @@ class DeviceSession(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     account = models.ForeignKey(Account, models.CASCADE, related_name="device_sessions")
     refresh_generation = models.PositiveIntegerField(default=0)
-    push_token = models.CharField(max_length=512, blank=True, db_collation="utf8mb4_bin")
+    push_token = models.CharField(
+        max_length=512, blank=True, db_collation="utf8mb4_bin", db_index=True
+    )
     created_at = models.DateTimeField(default=timezone.now)
     expires_at = models.DateTimeField(db_index=True)
 
