@@ -1,8 +1,8 @@
 import {
-  queryOptions,
   useMutation,
   type UseMutationResult,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
 
@@ -14,14 +14,16 @@ import { useServices } from "./use-services";
 
 const DELETION_REQUEST_QUERY_KEY = [queryRoots.deletionRequest];
 
-export function createDeletionRequestQueryOptions(api: ApiClient) {
-  return queryOptions({
+export function createDeletionRequestQueryOptions(
+  api: ApiClient,
+): UseQueryOptions<DeletionRequest | null> {
+  return {
     queryKey: DELETION_REQUEST_QUERY_KEY,
     queryFn: async () => {
       const [request = null] = await readData(api.GET("/deletion-requests"));
       return request;
     },
-  });
+  };
 }
 
 export function useDeletionRequest(): UseQueryResult<DeletionRequest | null> {

@@ -1,8 +1,8 @@
 import {
-  queryOptions,
   useMutation,
   type UseMutationResult,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
 
@@ -16,11 +16,11 @@ import { useServices } from "./use-services";
 
 const NOTIFY_PREFS_QUERY_KEY = [queryRoots.notifyPrefs];
 
-export function createNotifyPrefsQueryOptions(api: ApiClient) {
-  return queryOptions({
+export function createNotifyPrefsQueryOptions(api: ApiClient): UseQueryOptions<NotifyPrefs> {
+  return {
     queryKey: NOTIFY_PREFS_QUERY_KEY,
     queryFn: () => readData(api.GET("/notify-prefs")),
-  });
+  };
 }
 
 export function useNotifyPrefs(): UseQueryResult<NotifyPrefs> {

@@ -54,22 +54,28 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       onPress={onPress}
       className="flex-row gap-3 py-3.5"
     >
-      <IconTile {...TILES[kind]} />
+      <View>
+        <IconTile {...TILES[kind]} />
+        {isUnread && (
+          <View className="absolute -right-1 -top-1 h-3.5 w-3.5 rounded-full border-2 border-card bg-accent" />
+        )}
+      </View>
       <View className="flex-1 gap-0.5">
-        <Text weight={isUnread ? "bold" : "medium"}>{title}</Text>
+        <View className="flex-row items-baseline gap-2">
+          <Text weight={isUnread ? "bold" : "medium"} className="flex-1">
+            {title}
+          </Text>
+          <Text variant="badge" weight="medium" tone={isUnread ? "primary" : "muted"}>
+            {time}
+          </Text>
+        </View>
         <Text
           variant="secondary"
-          tone="muted"
+          tone={isUnread ? "default" : "muted"}
           numberOfLines={kind === "message_received" ? MESSAGE_PREVIEW_LINE_COUNT : undefined}
         >
           {body}
         </Text>
-      </View>
-      <View className="items-end gap-2 pt-0.5">
-        <Text variant="badge" weight="medium" tone={isUnread ? "primary" : "muted"}>
-          {time}
-        </Text>
-        {isUnread && <View className="h-2.5 w-2.5 rounded-full bg-accent" />}
       </View>
     </Pressable>
   );

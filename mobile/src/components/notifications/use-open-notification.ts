@@ -40,8 +40,9 @@ function openTargetScreen({ kind, targetId }: NotificationTarget, hasSchedule: b
         ? openLesson(targetId)
         : router.navigate(hasSchedule ? "/schedule" : "/bookings");
     case "request_declined":
-    case "waitlist_offered":
       return router.navigate({ pathname: "/bookings", params: { segment: "requests" } });
+    case "waitlist_offered":
+      return router.navigate({ pathname: "/bookings", params: { segment: "waitlist" } });
     case "invoice_issued":
     case "invoice_overdue":
     case "payment_received":

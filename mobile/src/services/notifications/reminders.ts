@@ -1,4 +1,4 @@
-import { type QueryClient, queryOptions } from "@tanstack/react-query";
+import type { QueryClient, UseQueryOptions } from "@tanstack/react-query";
 
 import { formatDateTime } from "@/lib/format-datetime";
 import type { Reminder, ReminderList } from "@/types/api";
@@ -10,11 +10,11 @@ import type { NotificationTarget } from "./notification-target";
 
 const REMINDERS_QUERY_KEY = [queryRoots.reminders];
 
-export function createRemindersQueryOptions(api: ApiClient) {
-  return queryOptions({
+export function createRemindersQueryOptions(api: ApiClient): UseQueryOptions<ReminderList> {
+  return {
     queryKey: REMINDERS_QUERY_KEY,
     queryFn: () => readData(api.GET("/reminders")),
-  });
+  };
 }
 
 /** Cancels matching reminders without waiting for a refetch, which can fail on a weak signal. */

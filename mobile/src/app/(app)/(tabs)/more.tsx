@@ -1,3 +1,7 @@
-export default function MoreRoute(): null {
-  return null;
+import type { ReactElement } from "react";
+
+import { MoreMenu } from "@/components/settings/more-menu";
+
+export default function MoreRoute(): ReactElement {
+  return <MoreMenu />;
 }
