@@ -21,7 +21,7 @@ from slopeday.common.errors import ServiceError
 from slopeday.lessons.models import Slot
 from tests.billing.factories import PunchCardFactory
 from tests.bookings.factories import FullSlotFactory, WaitlistEntryFactory
-from tests.bookings.helpers import HOUR, NOW, START, get_outcome, run_commit_hooks
+from tests.bookings.helpers import HOUR, NOW, START, get_outcome, reload_row, run_commit_hooks
 from tests.lessons.factories import SlotFactory
 
 INDEXES = st.integers(0, 11)
@@ -53,8 +53,10 @@ class BookingMachine(RuleBasedStateMachine):
 
     @rule(student_index=st.integers(0, 3), slot_index=st.integers(0, 2))
     def book_slot(self, student_index, slot_index):
-        with suppress(ServiceError):
-            create_booking(student=self.students[student_index], slot=self.slots[slot_index])
+        student, slot = self.students[student_index], reload_row(self.slots[slot_index])
+        is_queued = list_entries("Waiting", "Offered").filter(student=student, slot=slot).exists()
+        outcome = get_outcome(partial(create_booking, student=student, slot=slot))
+        assert outcome != "success" or is_queued or slot.free_seat_count > 0
 
     @rule(index=INDEXES, is_offer_lost=st.booleans())
     def cancel_as_account(self, index, is_offer_lost):
@@ -132,7 +134,7 @@ class BookingMachine(RuleBasedStateMachine):
 
 
 def create_contended_slots(center):
-    """Start from full slots with queues, so that short sequences reach offers and expiry."""
+    """Start with queues and one open offer, so that short sequences reach every transition."""
     cards = PunchCardFactory.create_batch(4, student__account__center=center, total=2)
     students = [card.student for card in cards]
     slots = [
@@ -142,9 +144,11 @@ def create_contended_slots(center):
             center=center, start=START + 2 * HOUR, capacity=2, price_credits=1, price_cents=3000
         ),
     ]
-    for student in students[:2]:
+    for student in students[2:]:
         WaitlistEntryFactory(student=student, slot=slots[0])
         WaitlistEntryFactory(student=student, slot=slots[2])
+    with run_commit_hooks():
+        cancel_booking(booking=slots[0].bookings.get())
     return students, slots
 
 
