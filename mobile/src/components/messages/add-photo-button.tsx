@@ -64,6 +64,7 @@ export function AddPhotoButton(): ReactElement {
         {failure && (
           <InlineNotice
             tone="warning"
+            className="mb-3"
             {...FAILURE_MESSAGES[failure]}
             action={failure === "denied" ? settingsAction : null}
           />

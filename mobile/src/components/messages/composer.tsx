@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { TextInput } from "@/components/ui/text-input";
 import { showToast } from "@/components/ui/toast";
+import { useIsNarrow } from "@/components/ui/use-is-narrow";
 import { useDraft, useOutbox } from "@/hooks/use-outbox";
 import { formatCount } from "@/lib/plural";
 import { countCharacters } from "@/lib/text";
@@ -15,10 +16,12 @@ import { DraftPhoto } from "./draft-photo";
 
 const MAX_TEXT_LENGTH = 4000;
 const COUNTER_THRESHOLD = 200;
+const MIN_FULL_PLACEHOLDER_WIDTH = 360;
 
 export function Composer({ onSend }: { onSend: () => void }): ReactElement {
   const outbox = useOutbox();
   const { text, photo } = useDraft();
+  const isNarrow = useIsNarrow(MIN_FULL_PLACEHOLDER_WIDTH);
   const textLength = countCharacters(text.trim());
   const remainingLength = MAX_TEXT_LENGTH - textLength;
   const isTooLong = remainingLength < 0;
@@ -46,14 +49,14 @@ export function Composer({ onSend }: { onSend: () => void }): ReactElement {
       )}
       <View className="flex-row items-end gap-2">
         <AddPhotoButton />
-        <View className="min-h-11 flex-1 justify-center rounded-sheet border border-border bg-card px-4">
+        <View className="min-h-11 flex-1 justify-center rounded-sheet border border-border bg-card">
           <TextInput
             multiline
             label="Message"
-            placeholder="Message the ski center"
+            placeholder={isNarrow ? "Message" : "Message the ski center"}
             value={text}
             onChangeText={outbox.setDraftText}
-            className="max-h-32 py-2.5"
+            className="max-h-32 px-4 py-2.5"
           />
         </View>
         <IconButton

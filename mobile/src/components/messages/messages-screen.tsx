@@ -11,7 +11,7 @@ export function MessagesScreen(): ReactElement {
   return (
     <View className="flex-1">
       <Thread listRef={listRef} />
-      <Composer onSend={() => listRef.current?.scrollToEnd({ animated: true })} />
+      <Composer onSend={() => listRef.current?.scrollToLatest()} />
       <KeyboardSpacer />
     </View>
   );

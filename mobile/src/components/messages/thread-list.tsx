@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { type ReactElement, type RefObject, useState } from "react";
+import { type ReactElement, type RefObject, useImperativeHandle, useRef, useState } from "react";
 import { type NativeScrollEvent, View } from "react-native";
 
 import { NextPageFooter } from "@/components/query/paged-list";
@@ -13,28 +13,50 @@ import { useTheme } from "@/theme/theme-context";
 import { MessageRow } from "./message-row";
 import type { ThreadRow } from "./thread-rows";
 
-/** As a fraction of the list's height. Within it, a new message scrolls into view. */
-const END_THRESHOLD = 0.5;
+const END_TOLERANCE = 24;
 
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: END_THRESHOLD,
-};
+export type ThreadListRef = RefObject<{ scrollToLatest: () => void } | null>;
 
-export type ThreadListRef = RefObject<FlashListRef<ThreadRow> | null>;
-
-export function ThreadList({
-  rows,
-  listRef,
-}: {
+interface ThreadListProps {
   rows: ThreadRow[];
-  listRef: ThreadListRef;
-}): ReactElement {
+  ref: ThreadListRef;
+}
+
+export function ThreadList({ rows, ref }: ThreadListProps): ReactElement {
   const query = useMessages();
   const unreadCount = useUnreadMessageCount();
   const { shadows } = useTheme();
-  const [isAtEnd, setIsAtEnd] = useState(true);
-  useReadReceipt((isAtEnd && query.data) || []);
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const lastOffsetRef = useRef(0);
+  // FlashList's own autoscroll goes by the distance to the end, so one tall photo stops it.
+  const [isPinnedToEnd, setIsPinnedToEnd] = useState(true);
+  useReadReceipt((isPinnedToEnd && query.data) || []);
+
+  function scrollToLatest(): void {
+    setIsPinnedToEnd(true);
+    listRef.current?.scrollToEnd({ animated: true });
+  }
+  useImperativeHandle(ref, () => ({ scrollToLatest }));
+
+  function keepEndVisible(options: { animated: boolean }): void {
+    if (isPinnedToEnd) {
+      listRef.current?.scrollToEnd(options);
+    }
+  }
+
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    if (distanceToEnd <= END_TOLERANCE) {
+      setIsPinnedToEnd(true);
+    } else if (contentOffset.y < lastOffsetRef.current) {
+      setIsPinnedToEnd(false);
+    }
+    lastOffsetRef.current = contentOffset.y;
+  }
 
   function loadOlderMessages(): void {
     if (query.hasNextPage && !query.isFetchNextPageError) {
@@ -43,7 +65,7 @@ export function ThreadList({
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={() => keepEndVisible({ animated: false })}>
       <FlashList
         ref={listRef}
         testID="thread"
@@ -55,14 +77,15 @@ export function ThreadList({
             <NextPageFooter query={query} />
           </View>
         }
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
+        onContentSizeChange={() => keepEndVisible({ animated: true })}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
-      {!isAtEnd && (
+      {!isPinnedToEnd && (
         <View
           className="absolute bottom-2 right-page rounded-full bg-fill"
           style={shadows.floating}
@@ -71,15 +94,10 @@ export function ThreadList({
             icon={ChevronDown}
             label="Go to the latest message"
             badgeCount={unreadCount}
-            onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+            onPress={scrollToLatest}
           />
         </View>
       )}
     </View>
   );
-}
-
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-  return distanceToEnd <= layoutMeasurement.height * END_THRESHOLD;
 }

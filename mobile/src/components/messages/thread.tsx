@@ -33,7 +33,7 @@ export function Thread({ listRef }: { listRef: ThreadListRef }): ReactElement {
             className="mx-page mt-3"
           />
         )}
-        <ThreadList rows={rows} listRef={listRef} />
+        <ThreadList rows={rows} ref={listRef} />
       </>
     );
   }
@@ -49,7 +49,7 @@ export function Thread({ listRef }: { listRef: ThreadListRef }): ReactElement {
             <EmptyState
               illustration="messages"
               title="No messages yet"
-              message={`Ask ${center.name} about lessons, gear or a lost glove. Write your message below.`}
+              message={`Ask ${center.name} about lessons, gear or a lost glove.`}
             />
           )}
         </QueryState>

@@ -34,6 +34,7 @@ export interface Outbox {
 export function createOutbox({ gateways: { files }, session }: CoreServices): Outbox {
   const store = createStore<OutboxState>(() => EMPTY_OUTBOX);
   let openAccountId: string | null = null;
+  let isLoaded = false;
   let lastWrite = Promise.resolve(true);
 
   session.onErase((accountId) => {
@@ -43,11 +44,21 @@ export function createOutbox({ gateways: { files }, session }: CoreServices): Ou
   });
 
   async function openOutbox(accountId: string): Promise<void> {
-    const stored = await readOutbox(accountId);
     if (accountId === openAccountId) {
       return;
     }
     openAccountId = accountId;
+    isLoaded = false;
+    store.setState(EMPTY_OUTBOX);
+    const stored = await readOutbox(accountId);
+    // The account can sign out during the read.
+    if (accountId === openAccountId) {
+      restoreState(stored);
+    }
+  }
+
+  function restoreState(stored: OutboxState): void {
+    isLoaded = true;
     const current = store.getState();
     if (current.draft === EMPTY_OUTBOX.draft && current.messages.length === 0) {
       store.setState(stored);
@@ -66,7 +77,7 @@ export function createOutbox({ gateways: { files }, session }: CoreServices): Ou
 
   async function writeState(state: OutboxState): Promise<boolean> {
     // A write before the read would replace the stored queue.
-    if (openAccountId === null) {
+    if (openAccountId === null || !isLoaded) {
       return false;
     }
     const [result] = await Promise.allSettled([writeOutbox(openAccountId, state)]);
@@ -81,6 +92,10 @@ export function createOutbox({ gateways: { files }, session }: CoreServices): Ou
   }
 
   async function setDraftPhoto(photo: Photo | null): Promise<void> {
+    // The session can end while the picker is open.
+    if (openAccountId === null) {
+      return;
+    }
     const storedPhoto = photo && {
       fileKey: await files.storeFile(photo.uri),
       width: photo.width,

@@ -18,7 +18,12 @@ interface ViewerFooterProps {
 
 export function ViewerFooter({ message, attachment }: ViewerFooterProps): ReactElement {
   const { url, fileName, contentType, kind } = attachment;
-  const sharing = useShareFile({ path: url, fileName, mimeType: contentType, title: `Share ${kind}` });
+  const sharing = useShareFile({
+    path: url,
+    fileName,
+    mimeType: contentType,
+    title: `Share ${kind}`,
+  });
   const isOnline = useNetworkOnline();
   return (
     <>
