@@ -34,3 +34,10 @@ def get_listed_rows(response):
 
 def extract_link(email):
     return re.search(r"http\S+", email.body).group()
+
+
+def build_formset_data(rows):
+    data = {"form-TOTAL_FORMS": len(rows), "form-INITIAL_FORMS": 0}
+    for index, row in enumerate(rows):
+        data |= {f"form-{index}-{name}": value for name, value in row.items()}
+    return data

@@ -31,7 +31,9 @@ class CardSaleForm(CenterForm):
         with suppress(ValidationError):
             account = forms.ModelChoiceField(self.center.accounts.all()).clean(account_id)
             students = account.students.all()
-            self.fields["student"] = forms.ModelChoiceField(students, widget=forms.RadioSelect)
+            self.fields["student"] = forms.ModelChoiceField(
+                students, widget=forms.RadioSelect, error_messages={"required": "Choose a student."}
+            )
 
 
 class CardSaleView(ServiceFormView):

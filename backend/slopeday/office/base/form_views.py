@@ -5,9 +5,10 @@ from uuid import uuid4
 
 from django.contrib import messages
 from django.core.cache import cache
+from django.db import IntegrityError
 from django.db.models import Model
 from django.forms import BaseForm
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpResponse
 from django.shortcuts import redirect
 from django.views.generic import FormView
 
@@ -19,6 +20,8 @@ from slopeday.office.base.scoping import ModelT
 from slopeday.office.base.views import ObjectMixin, PageView
 
 SUBMISSION_TIMEOUT_SECONDS = 24 * 60 * 60
+# A unique value was taken, or a chosen row was deleted, after the form was validated.
+MYSQL_CONCURRENT_CHANGE_ERRORS = {1062, 1452}
 
 
 @dataclass(frozen=True)
@@ -66,21 +69,19 @@ class ServiceFormView(PageView, FormView[Any]):
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
         return super().get_context_data(submission_id=uuid4(), **kwargs)
 
-    def post(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponse:
-        # A double tap or a resent request must not record a payment twice. While Redis is down,
-        # `add` returns None and the form is accepted.
-        submission_id = request.POST.get("submission_id") or uuid4()
+    def form_valid(self, form: Any) -> HttpResponse:
+        # A resent request must not record a payment twice. While Redis is down, `add` returns
+        # None and the form is accepted.
+        submission_id = self.request.POST.get("submission_id") or uuid4()
         cache_key = f"office-submission:{self.staff_user.pk}:{submission_id}"
         if cache.add(cache_key, True, SUBMISSION_TIMEOUT_SECONDS) is False:
-            messages.info(request, "This was already sent, so it wasn’t saved a second time.")
+            messages.info(self.request, "This was already sent, so it wasn’t sent a second time.")
             return redirect(self.get_back_url() or "admin:index")
-        return super().post(request, *args, **kwargs)
-
-    def form_valid(self, form: Any) -> HttpResponse:
         try:
             result = self.call_service(form)
-        except ServiceError as error:
-            form.add_error(None, self.error_messages.get(error.code, f"{error.code.label}."))
+        except (ServiceError, IntegrityError) as error:
+            cache.delete(cache_key)
+            form.add_error(None, self._describe_error(error))
             return self.form_invalid(form)
         if result.changed_object:
             record_history(
@@ -90,6 +91,13 @@ class ServiceFormView(PageView, FormView[Any]):
             )
         messages.success(self.request, result.message)
         return redirect(result.url)
+
+    def _describe_error(self, error: ServiceError | IntegrityError) -> str:
+        if isinstance(error, ServiceError):
+            return self.error_messages.get(error.code, f"{error.code.label}.")
+        if error.args[0] not in MYSQL_CONCURRENT_CHANGE_ERRORS:
+            raise error
+        return "A colleague changed this at the same moment. Check it and try again."
 
 
 class ObjectFormView(ObjectMixin[ModelT], ServiceFormView):

@@ -4,16 +4,10 @@ from typing import Any
 
 from django import forms
 from django.core.exceptions import ValidationError
-from django.http import HttpRequest, JsonResponse
 from django.urls import reverse_lazy
-from django.views import View
 from unfold.widgets import UnfoldAdminAutocompleteWidget
 
 from slopeday.accounts.models import Account, AccountStatus, Student
-from slopeday.office.base.scoping import filter_by_center, get_center
-from slopeday.office.base.search import filter_by_search
-
-MAX_RESULT_COUNT = 20
 
 
 class LookupWidget(UnfoldAdminAutocompleteWidget):
@@ -66,26 +60,3 @@ class StudentField(LookupField):
 
     def label_from_instance(self, obj: Student) -> str:
         return f"{obj.first_name} · {obj.account.name} · {obj.account.email}"
-
-
-class LookupView(View):
-    field_class: type[AccountField | StudentField]
-
-    def get(self, request: HttpRequest) -> JsonResponse:
-        field = self.field_class()
-        assert field.queryset is not None
-        rows = filter_by_center(field.queryset, get_center(request))
-        rows = filter_by_search(rows, field.search_fields, request.GET.get("term", ""))
-        results = [
-            {"id": row.pk, "text": field.label_from_instance(row)}
-            for row in rows[:MAX_RESULT_COUNT]
-        ]
-        return JsonResponse({"results": results})
-
-
-class AccountLookupView(LookupView):
-    field_class = AccountField
-
-
-class StudentLookupView(LookupView):
-    field_class = StudentField

@@ -1,3 +1,5 @@
+from typing import Any
+
 from django import forms
 from django.core.exceptions import ValidationError
 
@@ -65,6 +67,14 @@ class CenterSettingsForm(CenterModelForm[Center]):
             "payment_instructions": "Shown on every open invoice.",
         }
         widgets = {"brand_color": forms.ColorInput, "phone": forms.TelInput}
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        # A center keeps its currency or zone after that has left the list of current ones.
+        for name in ["currency", "timezone"]:
+            field: Any = self.fields[name]
+            if not field.valid_value(self.initial[name]):
+                field.choices = [*field.choices, (self.initial[name], self.initial[name])]
 
     def clean_timezone(self) -> str:
         timezone: str = self.cleaned_data["timezone"]

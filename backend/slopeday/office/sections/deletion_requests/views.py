@@ -1,5 +1,8 @@
 from typing import Any
 
+from django.http import HttpRequest, HttpResponseBase
+from django.shortcuts import redirect
+
 from slopeday.deletion.models import DeletionRequest, DeletionRequestState
 from slopeday.deletion.services import complete_deletion_request
 from slopeday.office.base.form_views import ObjectFormView, ServiceResult
@@ -9,7 +12,7 @@ from slopeday.rentals.models import RentalCard
 
 
 class DeletionCompleteView(ObjectFormView[DeletionRequest]):
-    queryset = DeletionRequest.objects.filter(state=DeletionRequestState.OPEN)
+    queryset = DeletionRequest.objects.all()
     title = "Delete this family’s data?"
     template_name = "office/deletion_requests/complete.html"
     description = (
@@ -19,6 +22,11 @@ class DeletionCompleteView(ObjectFormView[DeletionRequest]):
     submit_label = "Delete their data"
     is_destructive = True
     history_text = "Completed the request"
+
+    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+        if self.object.state == DeletionRequestState.DONE:
+            return redirect(self.get_back_url())
+        return super().dispatch(request, *args, **kwargs)
 
     def get_subtitle(self) -> str:
         return f"{self.object.account} · {self.object.account.email}"

@@ -6,7 +6,6 @@ from slopeday.accounts.models.email_user import normalize_email
 from slopeday.office.base.forms import CenterModelForm
 from slopeday.office.sections.students.forms import SECOND_HOLDER_MESSAGE, StudentForm
 
-DUPLICATE_EMAIL_MESSAGE = "Another family already has this e-mail address."
 MAX_STUDENT_ROW_COUNT = 8
 
 
@@ -22,7 +21,7 @@ class AccountForm(CenterModelForm[Account]):
     def clean_email(self) -> str:
         email = normalize_email(self.cleaned_data["email"])
         if self.center.accounts.filter(email=email).exclude(pk=self.instance.pk).exists():
-            raise ValidationError(DUPLICATE_EMAIL_MESSAGE)
+            raise ValidationError("Another family already has this e-mail address.")
         return email
 
 

@@ -1,11 +1,8 @@
 from collections.abc import Iterable
 
-from django.db import IntegrityError
-
 from slopeday.accounts.models import Account, AccountStatus, Student
 from slopeday.accounts.services import create_account, revoke_device_sessions
 from slopeday.centers.models import Center
-from slopeday.common.errors import ErrorCode, ServiceError
 from slopeday.common.transactions import lock_row, run_in_transaction
 from slopeday.oauth.invitations import invite_accounts
 
@@ -15,10 +12,7 @@ def invite_family(
     *, center: Center, email: str, name: str, phone: str, students: Iterable[Student]
 ) -> Account:
     """Create an account with the unsaved `students` and e-mail its invitation."""
-    try:
-        account = create_account(center=center, email=email, name=name, phone=phone)
-    except IntegrityError as error:
-        raise ServiceError(ErrorCode.INVALID_STATE, "email was added concurrently.") from error
+    account = create_account(center=center, email=email, name=name, phone=phone)
     for student in students:
         student.account = account
         student.save()

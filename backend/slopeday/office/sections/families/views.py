@@ -3,16 +3,11 @@ from typing import Any
 
 from slopeday.accounts.models import Account, AccountStatus, Student
 from slopeday.accounts.services import activate_account, deactivate_account
-from slopeday.common.errors import ErrorCode
 from slopeday.oauth.invitations import invite_accounts
 from slopeday.office.base.form_views import ObjectFormView, ServiceResult
 from slopeday.office.base.formset_views import ServiceFormSetView
 from slopeday.office.base.links import get_list_url, get_object_url
-from slopeday.office.sections.families.forms import (
-    DUPLICATE_EMAIL_MESSAGE,
-    AccountForm,
-    StudentFormSet,
-)
+from slopeday.office.sections.families.forms import AccountForm, StudentFormSet
 from slopeday.office.sections.families.selectors import list_unerased_accounts
 from slopeday.office.sections.families.services import invite_family, update_account
 from slopeday.office.sections.students.forms import StudentForm
@@ -27,7 +22,6 @@ class FamilyInviteView(ServiceFormSetView):
     add_row_label = "Add another student"
     submit_label = "Send invitation"
     history_text = "Invited the family"
-    error_messages = {ErrorCode.INVALID_STATE: DUPLICATE_EMAIL_MESSAGE}
 
     def get_back_url(self) -> str:
         return get_list_url(Account)

@@ -3,21 +3,14 @@
 from dataclasses import dataclass
 
 from django import forms
-from django.core.exceptions import ValidationError
-from django.core.validators import RegexValidator
 
 from slopeday.accounts.models import Account, Student
-
-TRUE_WORDS = {"yes", "y", "true", "1", "x"}
-FALSE_WORDS = {"no", "n", "false", "0", ""}
-
-
-class YesNoField(forms.Field):
-    def to_python(self, value: str | None) -> bool:
-        word = (value or "").casefold()
-        if word not in TRUE_WORDS and word not in FALSE_WORDS:
-            raise ValidationError("Enter yes or no.")
-        return word in TRUE_WORDS
+from slopeday.office.sections.family_import.fields import (
+    YesNoField,
+    build_text_field,
+    validate_not_garbled,
+    validate_not_scientific,
+)
 
 
 @dataclass(frozen=True)
@@ -29,46 +22,37 @@ class Column:
     field: forms.Field
 
 
-_account_fields = forms.fields_for_model(Account, ["email", "name", "phone"])
-_student_fields = forms.fields_for_model(Student, ["first_name"])
-_account_fields["name"].required = False
-_student_fields["first_name"].required = False
-_account_fields["phone"].validators.append(
-    RegexValidator(
-        r"\d[eE]\+\d",
-        "The spreadsheet has shortened this number. Format the column as text and retype it.",
-        inverse_match=True,
-    )
-)
-
 COLUMNS = [
     Column(
         "email",
         "E-mail",
         ("e-mail address", "mail"),
         "On every row. Rows with the same address are one family.",
-        _account_fields["email"],
+        forms.EmailField(
+            max_length=Account._meta.get_field("email").max_length,
+            error_messages={"invalid": "Enter an address such as name@example.com."},
+        ),
     ),
     Column(
         "name",
         "Full name",
         ("name", "account name", "guardian", "guardian name", "parent", "parent name"),
         "The account holder’s name, on at least one row of a new family.",
-        _account_fields["name"],
+        build_text_field(Account._meta.get_field("name"), validate_not_garbled),
     ),
     Column(
         "phone",
         "Phone",
         ("phone number", "telephone", "mobile"),
         "Optional.",
-        _account_fields["phone"],
+        build_text_field(Account._meta.get_field("phone"), validate_not_scientific),
     ),
     Column(
         "first_name",
         "Student",
         ("student name", "student first name", "child"),
         "The student’s first name. Empty for a family with no students yet.",
-        _student_fields["first_name"],
+        build_text_field(Student._meta.get_field("first_name"), validate_not_garbled),
     ),
     Column(
         "birth_year",

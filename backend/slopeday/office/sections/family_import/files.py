@@ -12,7 +12,9 @@ from openpyxl import load_workbook
 RawRows = Iterator[Sequence[object]]
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
-MAX_INFLATED_BYTES = 40 * 1024 * 1024
+MAX_INFLATED_BYTES = 20 * 1024 * 1024
+MAX_ROW_COUNT = 20_000
+MAX_HEADING_ROW_NUMBER = 20
 MAX_COLUMN_COUNT = 100
 MAX_XLSX_ROW_NUMBER = 1_048_576
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -20,6 +22,7 @@ CSV_DELIMITERS = ",;\t|"
 # What Excel saves as "CSV UTF-8", "Unicode Text" and, in Western locales, "CSV".
 CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 TOO_LARGE_MESSAGE = "This file is too large. Split it, or remove the columns that you don’t need."
+TOO_MANY_ROWS_MESSAGE = f"This file has more than {MAX_ROW_COUNT:,} rows. Split it."
 UNREADABLE_MESSAGE = "This file can’t be read. Save it as Excel (.xlsx) or as CSV UTF-8."
 
 
@@ -37,12 +40,7 @@ def read_candidate_tables(content: bytes) -> list[RawRows]:
 
 
 def _read_sheets(content: bytes) -> list[RawRows]:
-    # ZipFile never inflates a member beyond the size that it declares.
-    if (
-        sum(member.file_size for member in ZipFile(BytesIO(content)).infolist())
-        > MAX_INFLATED_BYTES
-    ):
-        raise ValidationError(TOO_LARGE_MESSAGE)
+    _require_workbook_limits(ZipFile(BytesIO(content)))
     workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
     # Explicit bounds, because a sheet's declared dimensions can be wrong in either direction.
     return [
@@ -50,3 +48,16 @@ def _read_sheets(content: bytes) -> list[RawRows]:
         for sheet in workbook.worksheets
         if sheet.sheet_state == "visible"
     ]
+
+
+def _require_workbook_limits(archive: ZipFile) -> None:
+    """Refuse an oversized workbook from its raw XML, which takes seconds to parse."""
+    # ZipFile never returns more of a member than the size that it declares.
+    if sum(member.file_size for member in archive.infolist()) > MAX_INFLATED_BYTES:
+        raise ValidationError(TOO_LARGE_MESSAGE)
+    for member in archive.infolist():
+        with archive.open(member) as file:
+            rows = file.read(member.file_size).split(b"</row>")
+        filled_row_count = sum(b"</v>" in row or b"</t>" in row for row in rows)
+        if filled_row_count > MAX_HEADING_ROW_NUMBER + MAX_ROW_COUNT:
+            raise ValidationError(TOO_MANY_ROWS_MESSAGE)

@@ -1,10 +1,8 @@
 from dataclasses import dataclass
 
-from django.db import IntegrityError
-
 from slopeday.accounts.models import Account, Student
 from slopeday.centers.models import Center
-from slopeday.common.errors import ErrorCode, InvalidInputError, ServiceError
+from slopeday.common.errors import ErrorCode, InvalidInputError
 from slopeday.common.transactions import run_in_transaction
 from slopeday.oauth.invitations import invite_accounts
 from slopeday.office.models import ImportLock
@@ -37,10 +35,7 @@ def import_families(*, center: Center, table: Table, send_invitations: bool) -> 
         raise InvalidInputError(ErrorCode.INVALID, f"table has {len(plan.errors)} errors.")
     accounts, students = plan.new_accounts, plan.new_students
 
-    try:
-        Account.objects.bulk_create(accounts, BATCH_SIZE)
-    except IntegrityError as error:
-        raise ServiceError(ErrorCode.INVALID_STATE, "An account was added concurrently.") from error
+    Account.objects.bulk_create(accounts, BATCH_SIZE)
     # bulk_create returns no primary keys on MySQL.
     account_ids = dict(center.accounts.values_list("email", "pk"))
     for family in plan.families:

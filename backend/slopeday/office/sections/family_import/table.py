@@ -15,13 +15,14 @@ from slopeday.office.sections.family_import.columns import (
 )
 from slopeday.office.sections.family_import.files import (
     MAX_COLUMN_COUNT,
+    MAX_HEADING_ROW_NUMBER,
+    MAX_ROW_COUNT,
+    TOO_MANY_ROWS_MESSAGE,
     UNREADABLE_MESSAGE,
     RawRows,
     read_candidate_tables,
 )
 
-MAX_ROW_COUNT = 20_000
-MAX_HEADING_ROW_NUMBER = 20
 INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200e\u200f\u202a\u202c\u202d\u2060\ufeff"))
 
 
@@ -84,7 +85,7 @@ def _read_body(rows: RawRows, headings: list[str], first_row_number: int) -> dic
         if any(row) and any(cells := _convert_row(row)) and cells != headings:
             body[row_number] = cells
         if len(body) > MAX_ROW_COUNT:
-            raise ValidationError(f"This file has more than {MAX_ROW_COUNT:,} rows. Split it.")
+            raise ValidationError(TOO_MANY_ROWS_MESSAGE)
     return body
 
 

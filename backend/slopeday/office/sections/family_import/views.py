@@ -12,9 +12,13 @@ from slopeday.office.base.form_views import ServiceFormView, ServiceResult
 from slopeday.office.base.links import get_list_url
 from slopeday.office.base.views import OfficeView
 from slopeday.office.sections.family_import.columns import COLUMNS
-from slopeday.office.sections.family_import.files import MAX_FILE_BYTES, TOO_LARGE_MESSAGE
+from slopeday.office.sections.family_import.files import (
+    MAX_FILE_BYTES,
+    MAX_ROW_COUNT,
+    TOO_LARGE_MESSAGE,
+)
 from slopeday.office.sections.family_import.services import import_families, plan_import
-from slopeday.office.sections.family_import.table import MAX_ROW_COUNT, Table, read_table
+from slopeday.office.sections.family_import.table import Table, read_table
 
 
 class ImportForm(forms.Form):
@@ -53,7 +57,6 @@ class ImportView(ServiceFormView):
     extra_context = {"columns": COLUMNS}
     error_messages = {
         ErrorCode.INVALID: "Nothing was imported. Choose the file again to see the rows to fix.",
-        ErrorCode.INVALID_STATE: "Someone just added one of these families. Choose the file again.",
     }
 
     def get_back_url(self) -> str:

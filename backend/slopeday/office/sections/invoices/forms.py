@@ -39,7 +39,10 @@ class PaymentForm(CenterForm):
     amount_cents = MoneyField(label="Amount")
     paid_on = DateField(label="Date", initial=localdate)
     method = forms.TypedChoiceField(
-        choices=PaymentMethod.choices, coerce=PaymentMethod, widget=forms.RadioSelect
+        choices=PaymentMethod.choices,
+        coerce=PaymentMethod,
+        widget=forms.RadioSelect,
+        error_messages={"required": "Choose a method."},
     )
 
     def clean_paid_on(self) -> date:

@@ -1,4 +1,4 @@
-from slopeday.office.base.lookups import AccountLookupView, StudentLookupView
+from slopeday.office.sections.lookups.views import AccountLookupView, StudentLookupView
 from slopeday.office.site import office_site
 
 office_site.register_page("lookup/families/", AccountLookupView, name="account_lookup")

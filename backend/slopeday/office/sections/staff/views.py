@@ -53,6 +53,11 @@ class StaffEditView(ObjectMixin[StaffUser], ServiceFormView):
         if self.object == self.staff_user:
             form.fields["is_active"].disabled = True
             form.fields["is_active"].help_text = "Only a colleague can switch off your sign-in."
+        elif self.object.has_usable_password():
+            form.fields["email"].disabled = True
+            form.fields[
+                "email"
+            ].help_text = "Only they can change the address that they sign in with."
         return form
 
     def call_service(self, form: StaffEditForm) -> ServiceResult:

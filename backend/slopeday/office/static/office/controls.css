@@ -4,6 +4,7 @@
 :is(.button, .icon-button, .chip):hover { filter: brightness(0.96); }
 @media (prefers-reduced-motion: no-preference) { :is(.button, .icon-button, .chip):active { scale: 0.97; } }
 :is(.button, .icon-button):disabled { opacity: 0.5; cursor: default; }
+[aria-busy="true"] button { opacity: 0.5; pointer-events: none; }
 .button:has(.icon) { padding-left: 16px; }
 .icon-button { width: 44px; padding: 0; border: 0; background: var(--fill); }
 .button-primary { border: 0; background: var(--button-gradient); color: var(--on-solid); box-shadow: 0 4px 12px rgb(194 65 12 / 25%); }

@@ -17,14 +17,18 @@
 .shell [type="checkbox"]::after { content: none; }
 .field-checkbox > label { display: flex; align-items: center; gap: 10px; min-height: 44px; margin-block: -8px; font-size: inherit; font-weight: 500; cursor: pointer; }
 .field > [aria-invalid="true"], .field [aria-invalid="true"] + .select2-container .select2-selection { border-color: var(--danger); }
+.field .chip { flex: initial; padding-block: 6px; white-space: normal; }
 .field-error { color: var(--danger); font-size: 0.8125rem; font-weight: 500; }
 .form-buttons { position: sticky; bottom: 0; margin: -12px; padding: 12px; background: var(--background); }
 
 /* One row of a formset. */
-.rows > .field-row { display: grid; grid-template-columns: repeat(auto-fit, minmax(150px, 1fr)); align-items: start; gap: 12px 16px; padding: 16px 24px; }
+.rows > .field-row { display: grid; grid-template-columns: repeat(auto-fit, minmax(180px, 1fr)); align-items: start; gap: 12px 16px; padding: 16px 24px; }
 
 .field .select2-container { width: 100% !important; /* Select2 sets an inline width. */ max-width: none; }
-.field .select2-container .select2-selection { height: auto; }
+.field .select2-container .select2-selection { max-width: none; height: auto; }
+.field .select2-container .select2-selection__placeholder { color: var(--muted); font: inherit; }
+.select2-container .select2-dropdown { max-width: none; box-shadow: var(--floating-shadow); }
+.select2-container .select2-results > .select2-results__options { max-height: 320px; }
 .field .select2-container .select2-selection .select2-selection__rendered { height: auto; padding: 0 20px 0 0; color: inherit; font-size: inherit; font-weight: inherit; line-height: 1.5; }
 .field .select2-container .select2-selection .select2-selection__arrow { height: 44px; }
 .field > .select2-hidden-accessible { min-height: 0; }

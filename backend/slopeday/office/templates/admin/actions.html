@@ -3,7 +3,8 @@
 {% block actions-form %}{{ action_form.select_across }}{% endblock %}
 
 {% block actions-submit %}
-  {% for name, label in action_form.fields.action.choices %}
-    {% if name %}<button class="button" name="action" value="{{ name }}">{{ label }}</button>{% endif %}
+  {% for name, label in action_form.fields.action.choices|slice:"1:" %}
+    <input type="hidden" name="action" value="{{ name }}">
+    <button class="button" name="index" value="{{ forloop.counter0 }}">{{ label }}</button>
   {% endfor %}
 {% endblock %}

@@ -3,7 +3,8 @@
 {% block title %}{{ title }} · {{ site_title }}{% endblock %}
 
 {% block base %}
-  <div class="shell">
+  {# Unfold's change listener expects its own file widget. Ours use the input event. #}
+  <div class="shell" x-on:change.capture="if ($event.target.type === 'file') $event.stopPropagation()">
     {% include "office/parts/sidebar.html" %}
     <main class="page {% block page_class %}{% endblock %}">
       <header class="page-header">
@@ -25,6 +26,10 @@
         </div>
       </header>
       {% include "office/parts/messages.html" %}
+      <p class="notice tone-warning" role="status" x-data="{ hasRequestFailed: false }" x-show="hasRequestFailed"
+         x-on:htmx:after-request.window="hasRequestFailed = !$event.detail.successful">
+        <i class="icon" aria-hidden="true">wifi_off</i>This page couldn’t update. Check your connection.
+      </p>
       {% block content %}{% endblock %}
     </main>
   </div>

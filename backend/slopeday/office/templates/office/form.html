@@ -5,14 +5,15 @@
 {% block page_class %}page-narrow{% endblock %}
 
 {% block content %}
-  <form class="stack warn-unsaved-form" method="post" novalidate {% if form.is_multipart %}enctype="multipart/form-data"{% endif %}>
+  <form class="stack warn-unsaved-form" method="post" novalidate {% if form.is_multipart %}enctype="multipart/form-data"{% endif %}
+        {% if submission_id %}x-on:submit="$el.ariaBusy = true" x-on:pageshow.window="$el.ariaBusy = false"{% endif %}>
     {% csrf_token %}
     <input type="hidden" name="submission_id" value="{{ submission_id }}" autocomplete="off">
     {% for field in form.hidden_fields %}{{ field }}{% endfor %}
     {% for error in form.non_field_errors %}
       {% include "office/parts/error.html" %}
     {% empty %}
-      {% if form.errors %}{% include "office/parts/error.html" with error="Nothing was saved. Check the marked fields." %}{% endif %}
+      {% if form.errors or view.formset.total_error_count %}{% include "office/parts/error.html" with error="Nothing was saved. Check the marked fields." %}{% endif %}
     {% endfor %}
     {% with description=view.get_description %}
       {% if description %}<p class="{{ form.visible_fields|yesno:'muted,card padded' }}">{{ description }}</p>{% endif %}

@@ -24,7 +24,7 @@
   {% endif %}
   <div class="stack" id="results">
     {% if cl.result_count %}
-      <form id="changelist-form" method="post" x-data="{ changeListWidth: 0 }" x-resize="changeListWidth = $width">
+      <form id="changelist-form" class="result-list-wrapper" method="post" x-data="{ changeListWidth: 0 }" x-resize="changeListWidth = $width">
         {% csrf_token %}
         <div class="card result-card">{% unfold_result_list cl %}</div>
         {% if action_form %}<div class="selection-bar">{% admin_actions %}</div>{% endif %}

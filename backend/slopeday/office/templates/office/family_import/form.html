@@ -3,7 +3,7 @@
 {% block fields %}
   {# Clearing the input first lets the same file, once corrected, trigger a new preview. #}
   <div class="card padded" x-on:click="if ($event.target.type === 'file') { $event.target.value = ''; $refs.preview.replaceChildren() }"
-       hx-post="{% url 'admin:import_preview' %}" hx-trigger="change" hx-encoding="multipart/form-data"
+       hx-post="{% url 'admin:import_preview' %}" hx-trigger="input" hx-encoding="multipart/form-data"
        hx-target="#preview" hx-indicator="#preview-status" hx-sync="this:replace">
     {% include "office/parts/field.html" with field=form.file %}
   </div>

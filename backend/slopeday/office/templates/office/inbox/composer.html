@@ -10,7 +10,7 @@
     <span class="field-error" role="alert" x-show="isTooLarge">{{ too_large_message }}</span>
     <span class="muted" role="status" x-show="isSending">Sending…</span>
   </div>
-  <input type="file" name="file" accept="image/jpeg,image/png,image/webp,video/mp4,video/quicktime" hidden x-ref="file" x-on:change="file = $el.files[0]">
+  <input type="file" name="file" accept="image/jpeg,image/png,image/webp,video/mp4,video/quicktime" hidden x-ref="file" x-on:input="file = $el.files[0]">
   <button class="icon-button" type="button" aria-label="Add a photo or video" x-on:click="$refs.file.click()"><i class="icon" aria-hidden="true">photo_camera</i></button>
   <textarea name="text" rows="1" maxlength="{{ form.text.field.max_length }}" aria-label="Your reply" placeholder="Message {{ account.name }}"
             x-on:keydown.ctrl.enter="$refs.send.click()" x-on:keydown.meta.enter="$refs.send.click()">{{ form.text.value|default:"" }}</textarea>

@@ -7,5 +7,5 @@
   {# Replacing the list would take the focus from a keyboard user, so polling waits for them. #}
   <div hidden hx-get="{{ request.get_full_path }}" hx-select="#results" hx-target="#results" hx-swap="outerHTML"
        hx-trigger="every 4s [!document.hidden && !document.activeElement.closest('#results')]"
-       hx-on::after-request="htmx.trigger(document.body, 'counts-changed')"></div>
+       hx-select-oob="#count-messaging_thread_changelist"></div>
 {% endblock %}
