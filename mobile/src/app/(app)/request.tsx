@@ -1,0 +1,1 @@
+export { RequestForm as default } from "@/components/requests/request-form";
