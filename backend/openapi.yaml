@@ -1478,11 +1478,9 @@ components:
           type: string
           pattern: ^[0-9]{1,18}$
           nullable: true
-          readOnly: true
         invoiceNumber:
           type: string
           nullable: true
-          readOnly: true
         cancelDeadline:
           type: string
           format: date-time
