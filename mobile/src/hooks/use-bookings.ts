@@ -26,16 +26,18 @@ export function createBookingsOptions(
   api: ApiClient,
   studentId: string,
   period: BookingPeriod,
-): PagedQueryOptions<Booking> {
-  return createPagedQueryOptions([queryRoots.bookings, studentId, period], (cursor) =>
+): PagedQueryOptions<Booking> & Pick<UseQueryOptions, "meta"> {
+  const options = createPagedQueryOptions([queryRoots.bookings, studentId, period], (cursor) =>
     readData(api.GET("/bookings", { params: { query: { studentId, period, cursor } } })),
   );
+  return { ...options, meta: { refetchWhenInactive: period === "upcoming" } };
 }
 
 export function createScheduleOptions(api: ApiClient): UseQueryOptions<Booking[]> {
   return {
     queryKey: [queryRoots.bookings, "schedule"],
     queryFn: () => readData(api.GET("/schedule")),
+    meta: { refetchWhenInactive: true },
   };
 }
 

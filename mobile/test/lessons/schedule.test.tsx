@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
+import { invalidateRoots } from "@/services/cache/query-client";
+import { queryRoots } from "@/services/cache/query-roots";
+
+import { studentIds } from "../../dev/server/state/accounts";
 import { renderApp } from "../helpers/render-app";
-import { getLessonLabels } from "./helpers";
+import { actAndFlush } from "../helpers/time";
+import { addLessons, getLessonLabels } from "./helpers";
 
 describe("Family schedule", () => {
   test("shows every student's time and meeting point for a day", async () => {
@@ -61,6 +66,17 @@ describe("Family schedule", () => {
     await app.press(/^Theo, Snow garden/);
 
     expect(screen.getByRole("heading", { name: "Theo’s lesson" })).toBeOnTheScreen();
+  });
+
+  test("stores a change that happens while it is closed, for use offline", async () => {
+    const app = await renderApp();
+    addLessons(app.server.state, studentIds.theo, [{ dayOffset: 0, time: "11:00" }]);
+    await actAndFlush(() => invalidateRoots(app.services.queryClient, queryRoots.bookings));
+    await app.setOnline(false);
+
+    await app.press("Family schedule");
+
+    expect(getLessonLabels()).toContainEqual(expect.stringMatching(/^Theo.*11:00 – 13:00/));
   });
 
   test("is available after an offline start without an earlier visit", async () => {

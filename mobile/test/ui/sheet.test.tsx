@@ -1,10 +1,31 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router, Stack } from "expo-router";
+import { renderRouter } from "expo-router/testing-library";
+import type { ReactElement } from "react";
 import { Modal } from "react-native";
+import { create } from "zustand";
 
 import { Sheet, type SheetProps } from "@/components/ui/sheet";
 import { durations } from "@/theme/motion";
 
-import { renderComponent } from "./render-component";
+const useScreenContent = create<{ element: ReactElement | null }>(() => ({ element: null }));
+
+function SheetScreen() {
+  return useScreenContent().element;
+}
+
+function renderScreen(element: ReactElement) {
+  useScreenContent.setState({ element });
+  renderRouter({
+    _layout: () => <Stack screenOptions={{ headerShown: false }} />,
+    index: SheetScreen,
+    other: () => <TestSheet title="Other" />,
+  });
+}
+
+function rerenderScreen(element: ReactElement) {
+  act(() => useScreenContent.setState({ element }));
+}
 
 function TestSheet(props: Partial<SheetProps>) {
   return <Sheet visible title="Filters" onClose={jest.fn()} {...props} />;
@@ -28,11 +49,9 @@ function pressSystemBack() {
 }
 
 describe("Sheet", () => {
-  beforeEach(() => jest.useFakeTimers());
-
   it("asks to close on the system back button", () => {
     const onClose = jest.fn();
-    renderComponent(<TestSheet onClose={onClose} />);
+    renderScreen(<TestSheet onClose={onClose} />);
 
     pressSystemBack();
 
@@ -41,7 +60,7 @@ describe("Sheet", () => {
 
   it("ignores the system back button while it is not dismissible", () => {
     const onClose = jest.fn();
-    renderComponent(<TestSheet onClose={onClose} dismissible={false} />);
+    renderScreen(<TestSheet onClose={onClose} dismissible={false} />);
 
     pressSystemBack();
 
@@ -50,43 +69,64 @@ describe("Sheet", () => {
 
   it("does not call onClosed during the exit animation", () => {
     const onClosed = jest.fn();
-    renderComponent(<TestSheet onClosed={onClosed} />);
+    renderScreen(<TestSheet onClosed={onClosed} />);
 
-    screen.rerender(<TestSheet onClosed={onClosed} visible={false} />);
+    rerenderScreen(<TestSheet onClosed={onClosed} visible={false} />);
 
     expect(onClosed).not.toHaveBeenCalled();
   });
 
   it("calls onClosed once after the modal is dismissed", () => {
     const onClosed = jest.fn();
-    renderComponent(<TestSheet onClosed={onClosed} />);
+    renderScreen(<TestSheet onClosed={onClosed} />);
 
-    screen.rerender(<TestSheet onClosed={onClosed} visible={false} />);
+    rerenderScreen(<TestSheet onClosed={onClosed} visible={false} />);
     finishExitAnimation();
 
     expect(onClosed).toHaveBeenCalledTimes(1);
   });
 
   it("waits while another sheet is open", () => {
-    renderComponent(<TwoSheets isFirstVisible />);
+    renderScreen(<TwoSheets isFirstVisible />);
 
     expect(screen.getByRole("heading")).toHaveTextContent("First");
   });
 
   it("opens after the other sheet has closed", () => {
-    renderComponent(<TwoSheets isFirstVisible />);
+    renderScreen(<TwoSheets isFirstVisible />);
 
-    screen.rerender(<TwoSheets isFirstVisible={false} />);
+    rerenderScreen(<TwoSheets isFirstVisible={false} />);
     finishExitAnimation();
 
     expect(screen.getByRole("heading")).toHaveTextContent("Second");
   });
 
   it("opens after the other sheet was unmounted while open", () => {
-    renderComponent(<TestSheet key="first" title="First" />);
+    renderScreen(<TestSheet key="first" title="First" />);
 
-    screen.rerender(<TestSheet key="second" title="Second" />);
+    rerenderScreen(<TestSheet key="second" title="Second" />);
 
     expect(screen.getByRole("heading")).toHaveTextContent("Second");
+  });
+
+  it("does not block the sheet of a screen that opens over its own", () => {
+    renderScreen(<TestSheet />);
+
+    act(() => router.push("/other"));
+    finishExitAnimation();
+
+    expect(screen.getByRole("heading")).toHaveTextContent("Other");
+  });
+
+  it("returns with its screen, without a call to onClosed", () => {
+    const onClosed = jest.fn();
+    renderScreen(<TestSheet onClosed={onClosed} />);
+    act(() => router.push("/other"));
+    finishExitAnimation();
+
+    act(() => router.back());
+
+    expect(screen.getByRole("heading")).toHaveTextContent("Filters");
+    expect(onClosed).not.toHaveBeenCalled();
   });
 });

@@ -10,7 +10,7 @@ function Total({ value, label }: { value: number; label: string }): ReactElement
   return (
     <Card accessible aria-label={`${value} ${label}`} className="flex-1">
       <Text variant="title">{value}</Text>
-      <Text variant="secondary" tone="muted" maxFontSizeMultiplier={1.7}>
+      <Text variant="secondary" tone="muted" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Card>

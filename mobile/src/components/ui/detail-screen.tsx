@@ -11,6 +11,7 @@ import { IconButton } from "./icon-button";
 import { PinnedFooter } from "./pinned-footer";
 import { RefreshControl } from "./refresh-control";
 import { Text } from "./text";
+import { useIsVeryNarrow } from "./use-is-narrow";
 import { useListPadding } from "./use-list-padding";
 
 // Leaves room below a focused field for its error and counter.
@@ -50,12 +51,20 @@ export function DetailScreen({
   const insets = useSafeAreaInsets();
   const listPadding = useListPadding("detail");
   const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterInline = useIsVeryNarrow() && scrollable;
+  const isFooterPinned = Boolean(footer) && !isFooterInline;
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="flex-row items-center gap-2 px-page py-2">
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
-        <Text role="heading" variant="rowTitle" numberOfLines={2} className="flex-1 text-center">
+        <Text
+          role="heading"
+          variant="rowTitle"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1 text-center"
+        >
           {title}
         </Text>
         <View className="min-w-11">{headerAction}</View>
@@ -65,17 +74,18 @@ export function DetailScreen({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           contentContainerStyle={
-            footer ? { ...listPadding, paddingBottom: PAGE_PADDING } : listPadding
+            isFooterPinned ? { ...listPadding, paddingBottom: PAGE_PADDING } : listPadding
           }
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl onRefresh={onRefresh} />}
         >
           {children}
+          {footer && isFooterInline ? <View className="gap-3 pt-5">{footer}</View> : null}
         </KeyboardAwareScrollView>
       ) : (
         <View className="flex-1">{children}</View>
       )}
-      {footer ? <PinnedFooter onHeightChange={setFooterHeight}>{footer}</PinnedFooter> : null}
+      {isFooterPinned && <PinnedFooter onHeightChange={setFooterHeight}>{footer}</PinnedFooter>}
     </View>
   );
 }

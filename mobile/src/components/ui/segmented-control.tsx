@@ -42,6 +42,7 @@ export function SegmentedControl<Value extends string>({
                 tone={isSelected ? "primary" : "muted"}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.5}
               >
                 {option.label}
               </Text>

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 import { useFooterPadding } from "./use-footer-padding";
+import { useIsVeryNarrow } from "./use-is-narrow";
 import { useSheetAnimation } from "./use-sheet-animation";
 
 export interface SheetPanelProps {
@@ -33,6 +34,7 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isFooterPinned = !useIsVeryNarrow();
   const { paddingBottom, keyboardOffset } = useFooterPadding();
   const { dragGesture, scrimStyle, panelStyle } = useSheetAnimation({
     visible,
@@ -78,8 +80,9 @@ export function SheetPanel({
               keyboardShouldPersistTaps="handled"
             >
               {children}
+              {footer && !isFooterPinned ? <View className="gap-3 py-3">{footer}</View> : null}
             </ScrollView>
-            {footer ? <View className="gap-3 px-page pt-3">{footer}</View> : null}
+            {footer && isFooterPinned ? <View className="gap-3 px-page pt-3">{footer}</View> : null}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>

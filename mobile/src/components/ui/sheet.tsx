@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { clsx } from "clsx";
+import { useIsFocused } from "expo-router";
 import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
@@ -18,7 +19,13 @@ export interface SheetProps extends Omit<SheetPanelProps, "dismissible"> {
 /** The app's bottom sheet. A sheet made visible while another is open waits for it to close. */
 export function Sheet({ dismissible = true, onClosed, ...props }: SheetProps): ReactElement {
   const { variables } = useTheme();
-  const { isPresented, handleDismiss } = useSheetPresentation(props.visible, onClosed);
+  // A notification tap can open another screen. The sheet hides until its own returns,
+  // or it would cover that screen and block its sheets.
+  const isShown = useIsFocused() && props.visible;
+  const { isPresented, handleDismiss } = useSheetPresentation(
+    isShown,
+    props.visible ? undefined : onClosed,
+  );
 
   const requestClose = () => {
     if (dismissible) props.onClose();
@@ -38,12 +45,12 @@ export function Sheet({ dismissible = true, onClosed, ...props }: SheetProps): R
       <GestureHandlerRootView>
         <View
           // A closing sheet ignores touches, so that a double tap cannot confirm twice.
-          className={clsx("flex-1", !props.visible && "pointer-events-none")}
+          className={clsx("flex-1", !isShown && "pointer-events-none")}
           style={variables}
           onAccessibilityEscape={requestClose}
         >
           <SurfaceTextColorContext value={null}>
-            <SheetPanel dismissible={dismissible} {...props} />
+            <SheetPanel {...props} visible={isShown} dismissible={dismissible} />
           </SurfaceTextColorContext>
         </View>
       </GestureHandlerRootView>

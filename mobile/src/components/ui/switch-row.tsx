@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
-import { Switch, View } from "react-native";
-
-import { useTheme } from "@/theme/theme-context";
 
 import { ListRow, type ListRowProps } from "./list-row";
 import { Pressable } from "./pressable";
+import { SwitchIndicator } from "./switch-indicator";
 
 interface SwitchRowProps extends Pick<ListRowProps, "title" | "leading" | "disabled"> {
   subtitle?: string;
@@ -12,7 +10,7 @@ interface SwitchRowProps extends Pick<ListRowProps, "title" | "leading" | "disab
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control, because the native switch is under 44 points high. */
+/** The whole row is the control, because a switch alone is under 44 points high. */
 export function SwitchRow({
   title,
   subtitle,
@@ -21,8 +19,6 @@ export function SwitchRow({
   onChange,
   disabled,
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
-
   return (
     <Pressable
       role="switch"
@@ -37,17 +33,7 @@ export function SwitchRow({
         titleWeight="medium"
         subtitle={subtitle}
         leading={leading}
-        control={
-          <View aria-hidden className="pointer-events-none">
-            <Switch
-              value={value}
-              disabled={disabled}
-              trackColor={{ false: colors.graphic, true: colors.accent }}
-              ios_backgroundColor={colors.graphic}
-              thumbColor={colors.white}
-            />
-          </View>
-        }
+        control={<SwitchIndicator value={value} disabled={disabled} />}
       />
     </Pressable>
   );
