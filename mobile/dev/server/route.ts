@@ -39,7 +39,7 @@ interface RouteOptions {
 }
 
 type Operation<Path extends keyof paths, Verb extends Method> = NonNullable<paths[Path][Verb]>;
-type Reply<Json> = ([Json] extends [never] ? void : Json) | Response;
+type Reply<Json> = ([Json] extends [undefined] ? void : Json) | Response;
 type Handler<Schema extends Record<string, unknown>> = (
   context: AccountContext<NonNullable<OperationRequestBodyContent<Schema>>>,
 ) => Reply<SuccessResponseJSON<Schema>> | Promise<Reply<SuccessResponseJSON<Schema>>>;
