@@ -26,6 +26,8 @@ UNFOLD: dict[str, Any] = {
         defer_static_url("office/layout.css"),
         defer_static_url("office/forms.css"),
         defer_static_url("office/lists.css"),
+        defer_static_url("office/lessons.css"),
+        defer_static_url("office/roster.css"),
     ],
     "COLORS": {
         "base": {

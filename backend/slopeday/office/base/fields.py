@@ -27,6 +27,12 @@ class TimeField(forms.TimeField):
     widget = forms.TimeInput(attrs={"type": "time"}, format="%H:%M")
 
 
+class MultilineTextField(forms.CharField):
+    def to_python(self, value: str | None) -> str:
+        # A browser counts a line break as one character but submits it as two.
+        return (super().to_python(value) or "").replace("\r\n", "\n")
+
+
 class MoneyField(forms.DecimalField):
     """Shows major units. Its initial and cleaned values are minor units.
 

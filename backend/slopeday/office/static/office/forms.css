@@ -1,35 +1,168 @@
-.field-grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(260px, 100%), 1fr)); gap: 18px 20px; }
-.field { display: flex; flex-direction: column; gap: 6px; min-width: 0; }
-.field-textarea, .field-checkbox, .field-checkboxselectmultiple, .field-radioselect, .field-lookup, .field-password { grid-column: 1 / -1; }
-.field > label, .field legend { font-size: 0.875rem; font-weight: 700; }
-.field legend { margin-bottom: 6px; }
-.optional::after { content: " · optional" / ""; color: var(--muted); font-weight: 400; }
-.field > :is(input, select, textarea), .field .select2-container .select2-selection { width: 100%; min-height: 46px; padding: 10px 14px; border: 1px solid var(--input-border); border-radius: 14px; background-color: var(--card); color: var(--foreground); font-size: 1rem; font-weight: 400; box-shadow: none; outline-offset: -1px; }
-.field > textarea { height: 6.5lh; }
-@supports (field-sizing: content) { .field > textarea { height: auto; min-height: 4lh; field-sizing: content; } }
-.field > select, select.chip { padding-right: 38px; background-image: url("chevron.svg"); background-position: right 14px center; background-repeat: no-repeat; background-size: 16px; appearance: none; }
-.field > :disabled { background-color: var(--fill); color: var(--muted); }
-.field > [type="color"], .field > [type="file"] { padding: 5px; cursor: pointer; }
-::-webkit-color-swatch-wrapper { padding: 0; }
-::-webkit-color-swatch { border: 0; border-radius: 9px; }
-::file-selector-button { height: 34px; margin-right: 10px; padding-inline: 12px; border-radius: 9px; background: var(--fill); font-size: 0.875rem; font-weight: 700; }
-.shell :is([type="checkbox"], [type="radio"]) { flex: none; width: 20px; height: 20px; accent-color: var(--solid); appearance: auto; }
-.shell [type="checkbox"]::after { content: none; }
-.field-checkbox > label { display: flex; align-items: center; gap: 10px; min-height: 44px; margin-block: -8px; font-size: inherit; font-weight: 500; cursor: pointer; }
-.field > [aria-invalid="true"], .field [aria-invalid="true"] + .select2-container .select2-selection { border-color: var(--danger); }
-.field .chip { flex: initial; padding-block: 6px; white-space: normal; }
-.field-error { color: var(--danger); font-size: 0.8125rem; font-weight: 500; }
-.form-buttons { position: sticky; bottom: 0; margin: -12px; padding: 12px; background: var(--background); }
+.field-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(260px, 100%), 1fr));
+  gap: 18px 20px;
+}
+.field {
+  display: flex;
+  flex-direction: column;
+  gap: 6px;
+  min-width: 0;
+}
+.field-textarea,
+.field-checkbox,
+.field-checkboxselectmultiple,
+.field-radioselect,
+.field-lookup,
+.field-password {
+  grid-column: 1 / -1;
+}
+.field > label,
+.field legend {
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+.field legend {
+  margin-bottom: 6px;
+}
+.optional::after {
+  content: " · optional" / "";
+  color: var(--muted);
+  font-weight: 400;
+}
+.field > :is(input, select, textarea),
+.field > .select2.select2-container {
+  width: 100%;
+  min-height: 46px;
+  padding: 10px 14px;
+  border: 1px solid var(--input-border);
+  border-radius: 14px;
+  background-color: var(--card);
+  color: var(--foreground);
+  font-size: 1rem;
+  font-weight: 400;
+  box-shadow: none;
+  outline-offset: -1px;
+}
+.field > textarea {
+  height: 6.5lh;
+}
+@supports (field-sizing: content) {
+  .field > textarea {
+    height: auto;
+    min-height: 4lh;
+    field-sizing: content;
+  }
+}
+.field > select,
+select.chip {
+  padding-right: 38px;
+  background-image: url("chevron.svg");
+  background-position: right 14px center;
+  background-repeat: no-repeat;
+  background-size: 16px;
+  appearance: none;
+}
+.field > :disabled {
+  background-color: var(--fill);
+  color: var(--muted);
+}
+.field > [type="color"],
+.field > [type="file"] {
+  padding: 5px;
+  cursor: pointer;
+}
+::-webkit-color-swatch-wrapper {
+  padding: 0;
+}
+::-webkit-color-swatch {
+  border: 0;
+  border-radius: 9px;
+}
+::file-selector-button {
+  height: 34px;
+  margin-right: 10px;
+  padding-inline: 12px;
+  border-radius: 9px;
+  background: var(--fill);
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+.shell :is([type="checkbox"], [type="radio"]) {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  accent-color: var(--solid);
+  appearance: auto;
+}
+.shell [type="checkbox"]::after {
+  content: none;
+}
+.field-checkbox > label {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: 44px;
+  margin-block: -8px;
+  font-size: inherit;
+  font-weight: 500;
+  cursor: pointer;
+}
+.field > [aria-invalid="true"],
+.field [aria-invalid="true"] + .select2.select2-container {
+  border-color: var(--danger);
+}
+.field .chip {
+  flex: initial;
+  padding-block: 6px;
+  white-space: normal;
+}
+.field-error {
+  color: var(--danger);
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+.form-buttons {
+  position: sticky;
+  bottom: 0;
+  margin: -12px;
+  padding: 12px;
+  background: var(--background);
+}
 
 /* One row of a formset. */
-.rows > .field-row { display: grid; grid-template-columns: repeat(auto-fit, minmax(180px, 1fr)); align-items: start; gap: 12px 16px; padding: 16px 24px; }
+.rows > .field-row {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(180px, 1fr));
+  align-items: start;
+  gap: 12px 16px;
+  padding: 16px 24px;
+}
 
-.field .select2-container { width: 100% !important; /* Select2 sets an inline width. */ max-width: none; }
-.field .select2-container .select2-selection { max-width: none; height: auto; }
-.field .select2-container .select2-selection__placeholder { color: var(--muted); font: inherit; }
-.select2-container .select2-dropdown { max-width: none; box-shadow: var(--floating-shadow); }
-.select2-container .select2-results > .select2-results__options { max-height: 320px; }
-.field .select2-container .select2-selection .select2-selection__rendered { height: auto; padding: 0 20px 0 0; color: inherit; font-size: inherit; font-weight: inherit; line-height: 1.5; }
-.field .select2-container .select2-selection .select2-selection__arrow { height: 44px; }
-.field > .select2-hidden-accessible { min-height: 0; }
-.select2-container .select2-results .select2-results__option { min-height: 44px; align-content: center; }
+/* The long selectors outrank Unfold's own rules for Select2, which are in no layer. */
+.field > .select2.select2-container {
+  max-width: none;
+  padding: 4px 2px;
+}
+.field > .select2.select2-container .select2-selection .select2-selection__rendered {
+  color: inherit;
+  font-size: inherit;
+  font-weight: inherit;
+  line-height: 20px;
+}
+.field > .select2.select2-container .select2-selection__placeholder {
+  color: var(--muted);
+}
+.field > .select2-hidden-accessible {
+  min-height: 0;
+}
+body .select2-container.select2-container--open .select2-dropdown {
+  box-shadow: var(--floating-shadow);
+}
+body .select2-container .select2-results > .select2-results__options {
+  max-height: 320px;
+}
+.select2-container .select2-results .select2-results__option {
+  min-height: 44px;
+  align-content: center;
+}

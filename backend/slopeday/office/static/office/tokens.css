@@ -1,4 +1,4 @@
-/* The app's palette. Unfold's styles are in cascade layers, so these unlayered files win. */
+/* The app's palette. Unfold's utilities are in a cascade layer, so these unlayered files win. */
 :root {
   --font-sans: "DM Sans", system-ui, sans-serif;
   --background: #f1f5f9;
@@ -49,14 +49,50 @@
   --info-tint: #1e3a5f;
 }
 
-body { background: var(--background); color: var(--foreground); font-size: 0.9375rem; line-height: 1.4; }
-h1 { font-size: 1.75rem; font-weight: 700; line-height: 1.2; letter-spacing: -0.01em; overflow-wrap: anywhere; }
-button { cursor: pointer; }
-:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
-.muted { color: var(--muted); }
-.tone-neutral { background: var(--fill); color: var(--muted); }
-.tone-primary { background: var(--primary-tint); color: var(--primary); }
-.tone-success { background: var(--success-tint); color: var(--success); }
-.tone-warning { background: var(--warning-tint); color: var(--warning); }
-.tone-danger { background: var(--danger-tint); color: var(--danger); }
-.tone-info { background: var(--info-tint); color: var(--info); }
+body {
+  background: var(--background);
+  color: var(--foreground);
+  font-size: 0.9375rem;
+  line-height: 1.4;
+}
+h1 {
+  font-size: 1.75rem;
+  font-weight: 700;
+  line-height: 1.2;
+  letter-spacing: -0.01em;
+  overflow-wrap: anywhere;
+}
+button {
+  cursor: pointer;
+}
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
+.muted {
+  color: var(--muted);
+}
+.tone-neutral {
+  background: var(--fill);
+  color: var(--muted);
+}
+.tone-primary {
+  background: var(--primary-tint);
+  color: var(--primary);
+}
+.tone-success {
+  background: var(--success-tint);
+  color: var(--success);
+}
+.tone-warning {
+  background: var(--warning-tint);
+  color: var(--warning);
+}
+.tone-danger {
+  background: var(--danger-tint);
+  color: var(--danger);
+}
+.tone-info {
+  background: var(--info-tint);
+  color: var(--info);
+}

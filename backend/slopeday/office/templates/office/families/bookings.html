@@ -1,15 +1,17 @@
-{% load office %}
+{% load office office_lessons %}
 <section>
-  <h2 class="section-label">{{ heading }}</h2>
+  <div class="section-label">
+    <h2>{{ heading }}</h2>
+    <a class="text-link" href="{% url 'admin:bookings_booking_changelist' %}?q={{ account.email|urlencode }}">See all</a>
+  </div>
   <ul class="card rows">
     {% for booking in bookings %}
       <li>
-        {% url "admin:lessons_slot_change" booking.slot_id as slot_url %}
-        <a class="row-text" href="{{ slot_url }}">
+        <a class="row-text" href="{{ booking|object_url }}">
           <span class="row-title">{{ booking.slot.title }}</span>
           <span class="row-subtitle">{{ booking.student }} · {{ booking.slot.start|local_datetime }}</span>
         </a>
-        <span class="badge {% if booking.state == 'NoShow' %}tone-warning{% else %}tone-success{% endif %}">{{ booking.get_state_display }}</span>
+        {{ booking|booking_badge }}
       </li>
     {% empty %}
       <li class="muted">Nothing booked.</li>

@@ -10,8 +10,7 @@
     </a>
   {% endif %}
   {% if pending_request_count %}
-    {% url "admin:bookings_lessonrequest_changelist" as requests_url %}
-    <a class="notice tone-info" href="{{ requests_url }}?q={{ account.email|urlencode }}">
+    <a class="notice tone-info" href="{% url 'admin:bookings_lessonrequest_changelist' %}?q={{ account.email|urlencode }}">
       <i class="icon" aria-hidden="true">pending_actions</i>{{ pending_request_count|count_of:"lesson request" }} waiting for your answer
     </a>
   {% endif %}
