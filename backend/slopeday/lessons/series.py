@@ -57,7 +57,10 @@ def preview_series(*, series: SlotSeries) -> list[SlotPreview]:
             cancelled_at=None, start__lt=slots[-1].end, end__gt=slots[0].start
         )
     )
-    return [_preview_slot(slot, published_slots) for slot in slots]
+    return [
+        _preview_slot(slot, published_slots + slots[index - 1 : index])
+        for index, slot in enumerate(slots)
+    ]
 
 
 @run_in_transaction
@@ -108,10 +111,10 @@ def _build_slot(series: SlotSeries, start: datetime) -> Slot:
     )
 
 
-def _preview_slot(slot: Slot, published_slots: list[Slot]) -> SlotPreview:
+def _preview_slot(slot: Slot, other_slots: list[Slot]) -> SlotPreview:
     matches = [
         _get_identity(other) == _get_identity(slot)
-        for other in published_slots
+        for other in other_slots
         if other.overlaps_period(slot.start, slot.end)
     ]
     return SlotPreview(slot, is_duplicate=any(matches), has_instructor_clash=not all(matches))

@@ -79,6 +79,11 @@ def test_preview_flags_duplicates_and_instructor_clashes(series, start_time, exp
     assert (preview.is_duplicate, preview.has_instructor_clash) == expected_flags
 
 
+def test_preview_flags_an_overlap_within_the_series(series):
+    previews = preview_series(series=replace(series, start_times=[time(10), time(11)]))
+    assert [preview.has_instructor_clash for preview in previews] == [False, True, False, True]
+
+
 def test_reversed_date_range_is_empty(series):
     assert preview_series(series=replace(series, first_date=date.max)) == []
 

@@ -42,9 +42,11 @@ def create_bookings(
     )
 
 
-def create_booking(*, student: Student, slot: Slot, notify: bool = True) -> Booking:
+def create_booking(
+    *, student: Student, slot: Slot, expected_charge: Charge | None = None, notify: bool = True
+) -> Booking:
     """Book one lesson. Staff book under the same rules as the app."""
-    line = BookingLine(student.pk, slot.pk)
+    line = BookingLine(student.pk, slot.pk, expected_charge)
     [booking] = create_bookings(account=student.account, lines=[line], notify=notify)
     return booking
 

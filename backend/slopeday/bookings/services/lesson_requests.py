@@ -2,7 +2,7 @@ from collections.abc import Collection
 from datetime import date
 
 from slopeday.accounts.models import Student
-from slopeday.bookings.models import LessonRequest, LessonRequestState
+from slopeday.bookings.models import Charge, LessonRequest, LessonRequestState
 from slopeday.bookings.services.booking import create_booking
 from slopeday.bookings.services.idempotency import create_rows_once
 from slopeday.bookings.services.notifications import (
@@ -60,13 +60,17 @@ def withdraw_request(*, lesson_request: LessonRequest) -> LessonRequest:
 
 
 @run_in_transaction
-def accept_request(*, lesson_request: LessonRequest, slot: Slot) -> LessonRequest:
+def accept_request(
+    *, lesson_request: LessonRequest, slot: Slot, expected_charge: Charge | None = None
+) -> LessonRequest:
     """Book `slot` under every booking rule. A refusal leaves the request Pending."""
     student = lock_row(Student, lesson_request.student_id)
     lock_row(Slot, slot.pk)
     lesson_request = lock_row(LessonRequest, lesson_request.pk)
     _require_pending(lesson_request)
-    booking = create_booking(student=student, slot=slot, notify=False)
+    booking = create_booking(
+        student=student, slot=slot, expected_charge=expected_charge, notify=False
+    )
     lesson_request.state = LessonRequestState.ACCEPTED
     lesson_request.booking = booking
     lesson_request.save(update_fields=["state", "booking"])

@@ -93,6 +93,16 @@ def quote_bookings(*, account: Account, lines: Sequence[BookingLine], lock: bool
     )
 
 
+def quote_alternatives(*, student: Student, slot_ids: Sequence[int]) -> list[QuoteLine]:
+    """Quote each slot as if it were the only one that `student` books."""
+    if not slot_ids:
+        return []
+    inventory = load_inventory(
+        account=student.account, student_ids=[student.pk], slot_ids=slot_ids, lock=False
+    )
+    return [_quote_line(inventory, BookingLine(student.pk, slot_id)) for slot_id in slot_ids]
+
+
 def _quote_line(inventory: Inventory, line: BookingLine) -> QuoteLine:
     student = inventory.students[line.student_id]
     slot = inventory.slots[line.slot_id]
