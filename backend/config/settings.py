@@ -173,6 +173,8 @@ CSRF_FAILURE_VIEW = "slopeday.common.error_views.render_csrf_failure"
 # API
 
 DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024
+# A roster posts about 16 fields for each of up to 1,000 students.
+DATA_UPLOAD_MAX_NUMBER_FIELDS = 20_000
 
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["slopeday.accounts.authentication.BearerAuthentication"],

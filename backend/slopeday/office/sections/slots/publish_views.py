@@ -1,0 +1,64 @@
+from datetime import date
+from typing import Any
+
+from django.forms import model_to_dict
+from django.utils.timezone import localdate
+
+from slopeday.common.dates import format_local_time
+from slopeday.lessons.models import Slot
+from slopeday.lessons.series import SlotPreview, publish_series
+from slopeday.office.base.display import format_count
+from slopeday.office.base.form_views import ServiceResult
+from slopeday.office.base.links import get_list_url, get_object_url
+from slopeday.office.base.preview_views import PreviewFormView
+from slopeday.office.base.views import ObjectMixin
+from slopeday.office.sections.slots.forms import DETAIL_FIELDS, MINUTE
+from slopeday.office.sections.slots.series_form import SlotSeriesForm
+
+
+class SlotPublishView(PreviewFormView):
+    title = "Publish lessons"
+    preview_template_name = "office/slots/publish_preview.html"
+    form_class = SlotSeriesForm
+    submit_label = "Preview"
+    prefilled_fields = ["first_date", "discipline", "level"]
+
+    def get_back_url(self) -> str:
+        return get_list_url(Slot)
+
+    def build_preview(self, form: SlotSeriesForm) -> dict[str, Any]:
+        previews_by_date: dict[date, list[SlotPreview]] = {}
+        for preview in form.previews:
+            previews_by_date.setdefault(localdate(preview.slot.start), []).append(preview)
+        new_previews = [preview for preview in form.previews if not preview.is_duplicate]
+        return {
+            "slot": form.previews[0].slot,
+            "previews_by_date": previews_by_date,
+            "new_count": len(new_previews),
+            "duplicate_count": len(form.previews) - len(new_previews),
+            "clash_count": sum(preview.has_instructor_clash for preview in new_previews),
+        }
+
+    def call_service(self, form: SlotSeriesForm) -> ServiceResult:
+        slot_count = publish_series(series=form.series)
+        query = {"from": str(localdate(form.previews[0].slot.start))}
+        message = f"{format_count(slot_count, 'lesson')} published."
+        return ServiceResult(message, get_list_url(Slot, **query))
+
+
+class SlotCopyView(ObjectMixin[Slot], SlotPublishView):
+    queryset = Slot.objects.all()
+
+    def get_subtitle(self) -> str:
+        return f"Copied from {self.object}"
+
+    def get_back_url(self) -> str:
+        return get_object_url(self.object)
+
+    def get_initial(self) -> dict[str, Any]:
+        slot = self.object
+        return {
+            **model_to_dict(slot, DETAIL_FIELDS),
+            "start_times": [format_local_time(slot.start, self.center.zone)],
+            "duration_minutes": (slot.end - slot.start) // MINUTE,
+        }
