@@ -16,7 +16,7 @@ defineScenes({
     },
     readyText: "Offline, updated",
   },
-  "refund-due": { route: "/invoice/3", readyText: "Refund due" },
+  "refund-due": { route: "/invoice/3", readyText: "Refund due", height: 900 },
   cancelled: { route: "/invoice/5", readyText: "Refunded to you" },
   "paid-share-failed": {
     route: "/invoice/6",

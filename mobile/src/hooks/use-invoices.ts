@@ -2,6 +2,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
 
@@ -14,11 +15,15 @@ import type { Invoice } from "@/types/api";
 import { createPagedQueryOptions, type PagedQueryOptions } from "./paged-query-options";
 import { useServices } from "./use-services";
 
-export function createInvoicesOptions({ api, queryClient }: Services): PagedQueryOptions<Invoice> {
-  return createPagedQueryOptions([queryRoots.invoices, "list"], (cursor) => {
+export function createInvoicesOptions({
+  api,
+  queryClient,
+}: Services): PagedQueryOptions<Invoice> & Pick<UseQueryOptions, "meta"> {
+  const options = createPagedQueryOptions([queryRoots.invoices, "list"], (cursor) => {
     const request = readData(api.GET("/invoices", { params: { query: { cursor } } }));
     return cacheDetails(queryClient, queryRoots.invoices, request);
   });
+  return { ...options, meta: { refetchWhenInactive: true } };
 }
 
 export function useInvoices(): UseInfiniteQueryResult<Invoice[]> {

@@ -21,6 +21,7 @@ export function createPunchCardsOptions(
 ): UseQueryOptions<PunchCard[]> {
   return {
     queryKey: [queryRoots.punchCards, studentId],
+    meta: { refetchWhenInactive: true },
     queryFn: () => {
       const request = readData(api.GET("/punchcards", { params: { query: { studentId } } }));
       return cacheDetails(queryClient, queryRoots.punchCards, request);

@@ -14,6 +14,7 @@ export function createRentalCardsOptions(
 ): UseQueryOptions<RentalCard[]> {
   return {
     queryKey: [queryRoots.rentalCards, studentId],
+    meta: { refetchWhenInactive: true },
     queryFn: () => {
       const request = readData(api.GET("/rental-cards", { params: { query: { studentId } } }));
       return cacheDetails(queryClient, queryRoots.rentalCards, request);

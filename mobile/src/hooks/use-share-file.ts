@@ -1,6 +1,9 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 
+import { queryRoots } from "@/services/cache/query-roots";
+
+import { useInvalidate } from "./use-refresh";
 import { useServices } from "./use-services";
 
 interface RemoteFile {
@@ -22,6 +25,7 @@ export function useShareFile({
   timeoutMs,
 }: RemoteFile): UseMutationResult<void, Error, void> {
   const { credentials, gateways } = useServices();
+  const invalidate = useInvalidate();
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
@@ -36,5 +40,7 @@ export function useShareFile({
         .finally(() => clearTimeout(timer));
       await gateways.sharing.shareFile({ uri, mimeType, title });
     },
+    // A download reports no status code, so a read of `/me` handles a possible 401 or 403.
+    onError: () => void invalidate(queryRoots.me),
   });
 }

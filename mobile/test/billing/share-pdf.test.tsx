@@ -33,6 +33,16 @@ test("a failed download is explained and shares nothing", async () => {
   expect(app.gateways.sharing.sharedFiles).toEqual([]);
 });
 
+test("a retry succeeds after the server rejected the access token", async () => {
+  const app = await renderApp({ url });
+  app.server.expireAccessTokens();
+  await app.press("Share PDF");
+
+  await app.press("Share PDF");
+
+  expect(app.gateways.sharing.sharedFiles).toHaveLength(1);
+});
+
 test("a stalled download times out", async () => {
   const app = await renderApp({ url });
   app.server.holdReplies(PDF_ROUTE);

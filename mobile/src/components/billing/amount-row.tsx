@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { useIsNarrow } from "@/components/ui/use-is-narrow";
 
 interface AmountRowProps extends Pick<
   ListRowProps,
@@ -11,10 +12,15 @@ interface AmountRowProps extends Pick<
   amount: string;
 }
 
-export function AmountRow({ amount, ...rowProps }: AmountRowProps): ReactElement {
+export function AmountRow({ amount, leading, ...rowProps }: AmountRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <View accessible>
-      <ListRow {...rowProps} trailing={<Text variant="rowTitle">{amount}</Text>} />
+      <ListRow
+        {...rowProps}
+        leading={!isNarrow && leading}
+        trailing={<Text variant="rowTitle">{amount}</Text>}
+      />
     </View>
   );
 }
