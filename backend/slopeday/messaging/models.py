@@ -55,7 +55,11 @@ class Message(models.Model):
             ),
             models.UniqueConstraint(fields=["account", "sequence"], name="unique_message_sequence"),
         ]
-        indexes = [models.Index(fields=["account", "from_staff", "read_at"], name="message_unread")]
+        indexes = [
+            # Pages sort by sequence and id, which MariaDB cannot read from the unique index.
+            models.Index(fields=["account", "sequence", "id"], name="message_history"),
+            models.Index(fields=["account", "from_staff", "read_at"], name="message_unread"),
+        ]
 
     def __str__(self) -> str:
         return f"Message {self.pk}"

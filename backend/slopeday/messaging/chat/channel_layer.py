@@ -14,7 +14,7 @@ class CancellableChannelLayer(RedisChannelLayer):
     """
 
     async def receive(self, channel: str) -> Any:
-        task = asyncio.ensure_future(super().receive(channel))
+        task = asyncio.ensure_future(super().receive(channel))  # type: ignore[no-untyped-call]  # channels-redis has no annotations.
         try:
             return await asyncio.shield(task)
         finally:
