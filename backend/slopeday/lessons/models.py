@@ -8,7 +8,8 @@ from slopeday.centers.models import Center, Level
 from slopeday.lessons.wall_clock import resolve_local_datetime
 
 MAX_REASON_LENGTH = 200
-COUNT_VALIDATORS = [MinValueValidator(1), MaxValueValidator(1000)]
+MAX_COUNT = 1000
+COUNT_VALIDATORS = [MinValueValidator(1), MaxValueValidator(MAX_COUNT)]
 AMOUNT_VALIDATORS = [MinValueValidator(1), MaxValueValidator(999_999_999)]
 
 

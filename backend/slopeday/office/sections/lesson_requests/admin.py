@@ -44,9 +44,9 @@ class LessonRequestAdmin(CenterModelAdmin):
     def get_queryset(self, request: HttpRequest) -> QuerySet[LessonRequest]:
         return super().get_queryset(request).filter(HAS_UNERASED_STUDENT)
 
-    def get_ordering(self, request: HttpRequest) -> list[str]:
+    def get_ordering(self, request: HttpRequest) -> tuple[str, ...]:
         """Pending requests are a queue, so the oldest comes first."""
-        return ["pk"] if request.GET.get("status", "pending") == "pending" else ["-pk"]
+        return ("pk",) if request.GET.get("status", "pending") == "pending" else ("-pk",)
 
     @admin.display(description="Student")
     def render_student(self, lesson_request: LessonRequest) -> str:

@@ -52,9 +52,9 @@ class BookingAdmin(CenterModelAdmin):
     def get_queryset(self, request: HttpRequest) -> QuerySet[Booking]:
         return super().get_queryset(request).filter(HAS_UNERASED_STUDENT)
 
-    def get_ordering(self, request: HttpRequest) -> list[str]:
+    def get_ordering(self, request: HttpRequest) -> tuple[str, ...]:
         is_upcoming = request.GET.get("status") == "upcoming"
-        return ["slot__start", "pk"] if is_upcoming else ["-slot__start", "-pk"]
+        return ("slot__start", "pk") if is_upcoming else ("-slot__start", "-pk")
 
     @admin.display(description="Student")
     def render_student(self, booking: Booking) -> str:

@@ -7,7 +7,7 @@ from django.db.models import Q
 
 from slopeday.bookings.services.slot_changes import SlotChanges
 from slopeday.common.errors import InvalidInputError
-from slopeday.lessons.models import COUNT_VALIDATORS, Discipline, Slot
+from slopeday.lessons.models import MAX_COUNT, Discipline, Slot
 from slopeday.lessons.validation import MAX_DURATION, validate_upcoming_start
 from slopeday.office.base.display import format_count
 from slopeday.office.base.fields import DateField, MoneyField, TimeField, combine_local_datetime
@@ -36,11 +36,12 @@ class SlotForm(CenterModelForm[Slot]):
     duration_minutes = forms.IntegerField(
         label="Length in minutes", min_value=5, max_value=MAX_DURATION // MINUTE, initial=120
     )
-    capacity = forms.IntegerField(label="Places", validators=COUNT_VALIDATORS)
+    capacity = forms.IntegerField(label="Places", min_value=1, max_value=MAX_COUNT)
     price_credits = forms.IntegerField(
         label="Credits",
         required=False,
-        validators=COUNT_VALIDATORS,
+        min_value=0,
+        max_value=MAX_COUNT,
         help_text="With no credits and no price, the lesson is free.",
     )
     price_cents = MoneyField(
@@ -57,6 +58,9 @@ class SlotForm(CenterModelForm[Slot]):
         field = cast("forms.ModelChoiceField[Any]", self.fields["instructor"])
         is_offered = Q(is_active=True) | Q(pk=self.instance.instructor_id)
         field.queryset = self.center.instructors.filter(is_offered)
+
+    def clean_price_credits(self) -> int | None:
+        return self.cleaned_data["price_credits"] or None
 
     def clean_price_cents(self) -> int | None:
         return self.cleaned_data["price_cents"] or None
