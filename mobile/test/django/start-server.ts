@@ -6,6 +6,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { getProcessOptions, getServerUrl, PYTHON_PATH, runManagementCommand } from "./backend";
 
 const POLL_INTERVAL_MS = 100;
+// The default keep-alive of 5 s can close a pooled connection while Jest is loading modules.
+const UVICORN_OPTIONS = ["--log-level", "error", "--timeout-keep-alive", "600"];
 
 export default async function startServer() {
   const port = String(await findFreePort());
@@ -13,7 +15,7 @@ export default async function startServer() {
   await runManagementCommand("prepare_dev", "--reset");
   const server = spawn(
     PYTHON_PATH,
-    ["-m", "uvicorn", "dev.asgi:application", "--port", port, "--log-level", "error"],
+    ["-m", "uvicorn", "dev.asgi:application", "--port", port, ...UVICORN_OPTIONS],
     { ...getProcessOptions(), stdio: ["ignore", "ignore", "inherit"] },
   );
   process.env.TEST_SERVER_PID = String(server.pid);
