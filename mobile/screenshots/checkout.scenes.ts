@@ -23,7 +23,7 @@ async function fillBasket(page: Page) {
   const addSlot = (name: string) => page.getByRole("checkbox", { name }).dispatchEvent("click");
   await openSlot(page, "Anna", "Private lesson, Saturday 9");
   await pressButton(page, "Add another");
-  await addSlot("Short turns, Sunday 10");
+  await addSlot("Short turns, Sunday 10 January, 09:30");
   await selectRadio(page, "Theo");
   await addSlot("Snow garden, Sunday 10");
   await selectRadio(page, "Mia");

@@ -21,14 +21,14 @@ export interface Checkout {
   resetResult: () => void;
 }
 
-/** Quotes `lines` while `isOpen`, and books them at the quoted charges. */
+/** Quotes `lines` while `isOpen`, books them at the quoted charges, and quotes again if refused. */
 export function useCheckout(lines: BookingLine[], isOpen: boolean): Checkout {
   const mutation = useCreateBookings();
   const sentLines = mutation.variables?.lines ?? [];
-  const isUnconfirmed =
-    isServerUnavailable(mutation.error) &&
-    sentLines.length === lines.length &&
-    lines.every((line) => findLine(sentLines, line));
+  const hasSameLines =
+    sentLines.length === lines.length && lines.every((line) => findLine(sentLines, line));
+  const error = hasSameLines ? mutation.error : null;
+  const isUnconfirmed = isServerUnavailable(error);
   // A new quote would see the sent booking as a time clash, and would change the retry's body.
   const sentQuote =
     isUnconfirmed || mutation.isPending || mutation.isSuccess ? mutation.variables : undefined;
@@ -40,7 +40,7 @@ export function useCheckout(lines: BookingLine[], isOpen: boolean): Checkout {
     quoteError: sentQuote ? null : query.error,
     isQuoting: !sentQuote && query.isFetching,
     bookings: mutation.data,
-    bookingError: isServerUnavailable(mutation.error) ? null : mutation.error,
+    bookingError: isUnconfirmed ? null : error,
     isBooking: mutation.isPending,
     isUnconfirmed,
     refetchQuote: () => void query.refetch(),

@@ -1,14 +1,11 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { type ApiClient, readData } from "@/services/api/api-client";
-import { isServerUnavailable } from "@/services/api/api-error";
-import { queryRoots } from "@/services/cache/query-roots";
 import type { Booking, BookingInput, Quote } from "@/types/api";
 
 import { useBasket } from "./use-basket";
 import { useIdempotencyKey } from "./use-idempotency-key";
 import { useInvalidateBookings } from "./use-invalidate-bookings";
-import { useInvalidate } from "./use-refresh";
 import { useServices } from "./use-services";
 
 function buildInputs(quote: Quote): BookingInput[] {
@@ -40,7 +37,6 @@ export function useCreateBookings(): UseMutationResult<Booking[], Error, Quote> 
   const { api } = useServices();
   const basket = useBasket();
   const sendWithKey = useIdempotencyKey();
-  const invalidate = useInvalidate();
   const invalidateBookings = useInvalidateBookings();
   return useMutation({
     mutationFn: (quote) => {
@@ -48,8 +44,6 @@ export function useCreateBookings(): UseMutationResult<Booking[], Error, Quote> 
       return sendWithKey(lines, (key) => postBookings(api, lines, key));
     },
     onSuccess: (bookings) => basket.removeLines(bookings),
-    // A refused booking stays pending until the new quote names the lines at fault.
-    onError: (error) => (isServerUnavailable(error) ? undefined : invalidate(queryRoots.quotes)),
     onSettled: () => void invalidateBookings(),
   });
 }

@@ -5,12 +5,15 @@ import { View } from "react-native";
 import { SlotSummary } from "@/components/lessons/slot-summary";
 import { openTab } from "@/components/navigation/open-tab";
 import { Button } from "@/components/ui/button";
+import { InlineNotice } from "@/components/ui/inline-notice";
 import { useSheet } from "@/components/ui/use-sheet";
 import { JoinWaitlistActions } from "@/components/waitlist/join-waitlist-actions";
 import { WaitlistConfirmation } from "@/components/waitlist/waitlist-confirmation";
 import { useCheckout } from "@/hooks/use-checkout";
 import { useStudentName } from "@/hooks/use-student-name";
 import { useJoinWaitlist } from "@/hooks/use-waitlist";
+import { hasErrorCode } from "@/services/api/api-error";
+import { getErrorMessage } from "@/services/api/error-message";
 import type { BookingLine } from "@/services/booking/basket";
 
 import { CheckoutSheet } from "./checkout-sheet";
@@ -54,6 +57,9 @@ export function BookingSheet({ line, onClosed }: BookingSheetProps): ReactElemen
     if (refusal) return <RefusalActions refusal={refusal} slot={slot} sheet={sheet} />;
     return (
       <>
+        {hasErrorCode(joinMutation.error, "slot_not_full") && (
+          <InlineNotice tone="success" {...getErrorMessage(joinMutation.error)} />
+        )}
         <ConfirmButton checkout={checkout} />
         {!checkout.isUnconfirmed && (
           <Button

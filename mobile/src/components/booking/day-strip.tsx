@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { FlatList, View } from "react-native";
 
 import { Skeleton } from "@/components/ui/skeleton";
-import { type DateRange, DAYS_PER_WEEK, listDates } from "@/lib/datetime";
+import { addDays, type DateRange, DAYS_PER_WEEK, listDates } from "@/lib/datetime";
 import { PAGE_PADDING } from "@/theme/layout";
 import type { SlotDay } from "@/types/api";
 
@@ -12,7 +12,7 @@ const DAY_GAP = 4;
 const ITEM_WIDTH = DAY_BUTTON_WIDTH + DAY_GAP;
 
 interface DayStripProps {
-  /** An open end stops at the first or the last of `days`. */
+  /** Without a range, the strip spans `days` and at least a week. */
   range: Partial<DateRange>;
   days: SlotDay[];
   selectedDate: string;
@@ -22,7 +22,8 @@ interface DayStripProps {
 export function DayStrip({ range, days, selectedDate, onSelect }: DayStripProps): ReactElement {
   const slotCounts = new Map(days.map(({ date, slotCount }) => [date, slotCount]));
   const firstDate = range.from ?? days[0]?.date ?? selectedDate;
-  const lastDate = range.to ?? days.at(-1)?.date ?? selectedDate;
+  const minLastDate = addDays(firstDate, DAYS_PER_WEEK - 1);
+  const lastDate = range.to ?? days.findLast(({ date }) => date > minLastDate)?.date ?? minLastDate;
   const dates = listDates(firstDate, lastDate);
   // The strip mounts again after a student switch, and must show the day that stayed selected.
   const [initialIndex] = useState(selectedDate === days[0]?.date ? 0 : dates.indexOf(selectedDate));

@@ -19,7 +19,7 @@ import { listPriceParts } from "./booking-labels";
 
 export const PAYMENT_METHODS = {
   credits: { icon: Ticket, title: "Punch card", subtitle: null },
-  invoice: { icon: ReceiptText, title: "Invoice", subtitle: "Sent to Wallet & Billing" },
+  invoice: { icon: ReceiptText, title: "Invoice", subtitle: "Nothing to pay now" },
   pay_at_center: { icon: Wallet, title: "Pay at the center", subtitle: "Nothing to pay now" },
   free: { icon: Gift, title: "Free", subtitle: "Nothing to pay" },
 } satisfies Record<Charge["kind"], unknown>;

@@ -10,8 +10,10 @@ import { SectionLabel } from "@/components/ui/section-label";
 import { groupIntoSections, type SectionRow } from "@/components/ui/section-rows";
 import { useActiveStudent } from "@/hooks/use-active-student";
 import { useNow } from "@/hooks/use-now";
+import { useInvalidate } from "@/hooks/use-refresh";
 import { useSlotDays, useSlots } from "@/hooks/use-slots";
 import { formatDate } from "@/lib/format-datetime";
+import { queryRoots } from "@/services/cache/query-roots";
 import type { ListedSlot } from "@/types/api";
 
 import { DateFilter } from "./date-filter";
@@ -30,6 +32,7 @@ interface SlotListProps {
 export function SlotList({ renderSlot, bottomInset }: SlotListProps): ReactElement {
   const student = useActiveStudent();
   const now = useNow();
+  const invalidate = useInvalidate();
   const { startDate, setStartDate, ...filterControl } = useSlotFilter(student);
   const { filter } = filterControl;
   const requestAction = useRequestAction(filter);
@@ -54,7 +57,8 @@ export function SlotList({ renderSlot, bottomInset }: SlotListProps): ReactEleme
     <PagedList
       ref={listRef}
       screenType="tab"
-      query={query}
+      // Retry also reloads the day strip.
+      query={{ ...query, refetch: () => invalidate(queryRoots.slots) }}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

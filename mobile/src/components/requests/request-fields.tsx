@@ -47,7 +47,7 @@ export function RequestFields({ control }: { control: Control<RequestValues> }):
           <TextField
             multiline
             label="Note (optional)"
-            placeholder="Time of day, private or group, what to work on"
+            placeholder="Time of day, private or group…"
             characterLimit={MAX_NOTE_LENGTH}
             value={field.value}
             error={fieldState.error?.message}

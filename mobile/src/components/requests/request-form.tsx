@@ -8,7 +8,7 @@ import { ConnectionBanner } from "@/components/query/connection-banner";
 import { ErrorNotice } from "@/components/query/error-notice";
 import { Button } from "@/components/ui/button";
 import { DetailScreen } from "@/components/ui/detail-screen";
-import { InlineNotice } from "@/components/ui/inline-notice";
+import { Text } from "@/components/ui/text";
 import { showToast } from "@/components/ui/toast";
 import { useActiveStudent } from "@/hooks/use-active-student";
 import { useWriteDisabledReason } from "@/hooks/use-connection";
@@ -47,6 +47,10 @@ export function RequestForm(): ReactElement {
       footer={
         <>
           <ErrorNotice error={error} />
+          <Text variant="secondary" tone="muted" className="text-center">
+            If the center accepts, {student.firstName} is booked and you’re charged the lesson’s
+            price.
+          </Text>
           <Button
             label="Send request"
             pending={isPending}
@@ -62,9 +66,6 @@ export function RequestForm(): ReactElement {
             <StudentSwitcher />
           </View>
         )}
-        <InlineNotice
-          message={`If the center accepts, ${student.firstName} is booked and you’re charged the lesson’s price.`}
-        />
         <RequestFields control={control} />
       </View>
       <DiscardGuard enabled={hasUnsentInput} />

@@ -29,7 +29,7 @@ export function JoinWaitlistActions({
       ) : (
         <InlineNotice
           title="This lesson is full"
-          message="Join the waitlist to be offered a place if one opens up. You only pay if you accept it."
+          message="A place that opens up goes to the waitlist. You only pay if you accept."
         />
       )}
       <ErrorNotice error={error} />

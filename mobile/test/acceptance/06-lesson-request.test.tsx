@@ -1,0 +1,20 @@
+import { screen } from "@testing-library/react-native";
+
+import { applyFilter, pressAndDismiss } from "../booking/helpers";
+import { renderApp } from "../helpers/render-app";
+import { chooseDate } from "../requests/helpers";
+
+test("with no matching slots, a sent request is Pending until it is withdrawn", async () => {
+  const app = await renderApp({ url: "/book" });
+  await applyFilter(app, "Snowboard");
+  expect(screen.getByText("No lessons match")).toBeOnTheScreen();
+  await app.press("Request a lesson");
+  await chooseDate(app);
+
+  await app.press("Send request");
+  expect(screen.getByText("Pending")).toBeOnTheScreen();
+
+  await app.press("Withdraw");
+  await pressAndDismiss(app, "Yes, withdraw");
+  expect(screen.getByText("Withdrawn")).toBeOnTheScreen();
+});
