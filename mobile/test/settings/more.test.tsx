@@ -30,6 +30,14 @@ test("Bookings & requests opens from More", async () => {
   expect(screen).toHavePathname("/bookings");
 });
 
+test("Bookings & requests counts the active student's pending requests", async () => {
+  const app = await renderApp({ url });
+
+  await app.selectStudent("Mia");
+
+  expect(screen.getByRole("button", { name: "Bookings & requests, 1 pending" })).toBeOnTheScreen();
+});
+
 test("Bookings & requests is hidden when the center has neither feature", async () => {
   await renderApp({ url, arrange: ({ server }) => server.disableFeatures("booking", "requests") });
 
