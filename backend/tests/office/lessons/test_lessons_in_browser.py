@@ -89,3 +89,12 @@ def test_series_is_previewed_and_published(office_page, center, level):
     office_page.get_by_role("button", name="Publish 6 lessons").click()
 
     expect(office_page.get_by_role("row", name="Carving")).to_have_count(6)
+
+
+def test_date_filter_keeps_the_other_filters(office_page):
+    office_page.goto("/office/lessons/?status=full")
+    office_page.get_by_label("From").fill("2027-02-01")
+
+    office_page.get_by_role("button", name="Show").click()
+
+    expect(office_page).to_have_url("/office/lessons/?status=full&from=2027-02-01")

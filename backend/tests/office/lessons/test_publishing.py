@@ -33,7 +33,7 @@ def post_series(office_client, level, instructor):
         "price_cents": "45.50",
         "step": "confirm",
     }
-    return lambda **changes: office_client.post(URL, data | changes)
+    return lambda url=URL, **changes: office_client.post(url, data | changes)
 
 
 def test_publishes_a_single_slot(post_series):
@@ -72,6 +72,10 @@ def test_preview_names_an_instructor_clash(post_series):
 
 def test_return_from_the_preview_keeps_the_input(post_series):
     assert 'type="text" name="title" value="Carving"' in post_series(step="edit").text
+
+
+def test_publishing_for_a_request_returns_to_it(post_series, lesson_request):
+    assert post_series(f"{URL}?request={lesson_request.pk}").url == get_object_url(lesson_request)
 
 
 def test_zero_price_is_free(post_series):

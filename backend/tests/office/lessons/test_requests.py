@@ -3,9 +3,10 @@ from slopeday.bookings.services.lesson_requests import withdraw_request
 from slopeday.office.base.links import get_object_url
 from tests.billing.factories import PunchCardFactory
 from tests.bookings.factories import LessonRequestFactory
-from tests.bookings.helpers import DAY, START, reload_row, update_row
+from tests.bookings.helpers import DAY, START, create_daily_slots, reload_row, update_row
 from tests.lessons.factories import SlotFactory
 from tests.office.helpers import get_form_errors, get_listed_rows
+from tests.office.lessons.helpers import count_page_queries
 
 INVOICE_CHARGE = {"credits": 0, "amount_cents": 4500}
 
@@ -40,6 +41,15 @@ def test_suggestions_are_grouped_by_match(office_client, center, level, lesson_r
         "other_days": [other_day_slot],
         "other_levels": [other_level_slot],
     }
+
+
+def test_other_days_are_the_nearest_ones(office_client, center, level, student):
+    slots = create_daily_slots(center, 10, level=level)
+    lesson_request = LessonRequestFactory(student=student, preferred_dates=["2027-01-19"])
+
+    other_days = get_suggested_slots(office_client, lesson_request)["other_days"]
+
+    assert other_days == slots[4:7] + slots[8:]
 
 
 def test_chosen_day_offers_any_slot(office_client, center, lesson_request):
@@ -107,3 +117,12 @@ def test_decline_needs_a_reason(office_client, lesson_request):
     response = office_client.post(get_object_url(lesson_request, "decline"), {"reason": " "})
 
     assert "reason" in get_form_errors(response)
+
+
+def test_query_count_is_constant(office_client, center, level, lesson_request, slot):
+    url = get_object_url(lesson_request)
+    expected_count = count_page_queries(office_client, url)
+    SlotFactory.create_batch(3, center=center, level=level, start=START, price_credits=1)
+    SlotFactory.create_batch(3, center=center, start=START, price_cents=6800)
+
+    assert count_page_queries(office_client, url) == expected_count

@@ -2,7 +2,7 @@ from datetime import date
 from functools import reduce
 from operator import or_
 
-from django.db.models import IntegerField
+from django.db.models import F, IntegerField
 from django.db.models.functions import Abs, Cast
 
 from slopeday.bookings.models import LessonRequest, LessonRequestState
@@ -24,7 +24,7 @@ def list_preferred_dates(lesson_request: LessonRequest) -> list[date]:
 
 
 def suggest_slot_ids(center: Center, lesson_request: LessonRequest) -> dict[str, list[int]]:
-    """Return the future slots that match the request, and those that differ in level or in day.
+    """Return the future slots that match the request, and the nearest in level and in day.
 
     A match is listed even when it is full, because staff can add a place.
     """
@@ -36,6 +36,8 @@ def suggest_slot_ids(center: Center, lesson_request: LessonRequest) -> dict[str,
 
     matches = slot_ids.filter(is_preferred_day, level=level)
     other_days = slot_ids.filter(~is_preferred_day, HAS_FREE_SEAT, level=level)
+    time_distance = Abs(F("start") - center.get_day_start(days[0]))
+    other_days = other_days.order_by(time_distance, "pk")
     other_levels = slot_ids.filter(is_preferred_day, HAS_FREE_SEAT).exclude(level=level)
     # The cast avoids an underflow of MySQL's unsigned column.
     level_distance = Abs(Cast("level__position", IntegerField()) - level.position)

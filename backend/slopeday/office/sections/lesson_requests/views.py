@@ -39,6 +39,7 @@ class RequestDetailView(ObjectPageView[LessonRequest]):
             first_date=str(next((day for day in days if day >= today), today)),
             discipline=self.object.discipline,
             level=self.object.student.level_id,
+            request=self.object.pk,
         )
         return [
             HeaderButton("Decline", get_object_url(self.object, "decline"), "block"),
@@ -61,8 +62,8 @@ class RequestDetailView(ObjectPageView[LessonRequest]):
         else:
             groups = selectors.suggest_slot_ids(self.center, self.object)
         lines = quote_alternatives(student=self.object.student, slot_ids=[*chain(*groups.values())])
-        lines_by_slot_id = {line.slot.pk: line for line in lines}
+        lines.sort(key=lambda line: line.slot.start)
         return {
-            name: [lines_by_slot_id[slot_id] for slot_id in slot_ids]
+            name: [line for line in lines if line.slot.pk in slot_ids]
             for name, slot_ids in groups.items()
         }

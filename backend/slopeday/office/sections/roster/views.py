@@ -49,10 +49,10 @@ class RosterView(ObjectPageView[Slot]):
 
     def get_header_buttons(self) -> list[HeaderButton]:
         slot = self.object
-        buttons = [HeaderButton("Copy", get_object_url(slot, "copy"), "content_copy")]
-        if not slot.cancelled_at:
-            buttons.append(HeaderButton("Edit", get_object_url(slot, "edit"), "edit"))
-        if not slot.cancelled_at and not self.has_started:
+        if slot.cancelled_at:
+            return []
+        buttons = [HeaderButton("Edit", get_object_url(slot, "edit"), "edit")]
+        if not self.has_started:
             book_url = get_object_url(slot, "book")
             buttons.append(HeaderButton("Book a student", book_url, "add", is_primary=True))
         return buttons

@@ -9,7 +9,9 @@ from slopeday.office.base.forms import CenterForm
 
 class CancellationForm(CenterForm):
     reason = forms.CharField(
-        max_length=MAX_REASON_LENGTH, help_text="Shown in the app and sent by e-mail."
+        max_length=MAX_REASON_LENGTH,
+        widget=forms.TextInput(attrs={"class": "wide-input"}),
+        help_text="Shown in the app and sent by e-mail.",
     )
     refund = forms.TypedChoiceField(
         choices=[("yes", "Refund in full"), ("no", "No refund")],

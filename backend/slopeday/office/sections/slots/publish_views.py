@@ -1,9 +1,11 @@
 from datetime import date
+from functools import cached_property
 from typing import Any
 
-from django.forms import model_to_dict
+from django import forms
 from django.utils.timezone import localdate
 
+from slopeday.bookings.models import LessonRequest
 from slopeday.common.dates import format_local_time
 from slopeday.lessons.models import Slot
 from slopeday.lessons.series import SlotPreview, publish_series
@@ -11,6 +13,8 @@ from slopeday.office.base.display import format_count
 from slopeday.office.base.form_views import ServiceResult
 from slopeday.office.base.links import get_list_url, get_object_url
 from slopeday.office.base.preview_views import PreviewFormView
+from slopeday.office.base.query_values import parse_query_value
+from slopeday.office.base.scoping import filter_by_center
 from slopeday.office.base.views import ObjectMixin
 from slopeday.office.sections.slots.forms import DETAIL_FIELDS, MINUTE
 from slopeday.office.sections.slots.series_form import SlotSeriesForm
@@ -23,8 +27,15 @@ class SlotPublishView(PreviewFormView):
     submit_label = "Preview"
     prefilled_fields = ["first_date", "discipline", "level"]
 
+    @cached_property
+    def lesson_request_url(self) -> str | None:
+        """The page of the `request` in the query string, which staff return to and accept."""
+        field = forms.ModelChoiceField(filter_by_center(LessonRequest.objects.all(), self.center))
+        lesson_request = parse_query_value(field, self.request.GET.get("request"))
+        return get_object_url(lesson_request) if lesson_request else None
+
     def get_back_url(self) -> str:
-        return get_list_url(Slot)
+        return self.lesson_request_url or get_list_url(Slot)
 
     def build_preview(self, form: SlotSeriesForm) -> dict[str, Any]:
         previews_by_date: dict[date, list[SlotPreview]] = {}
@@ -43,7 +54,7 @@ class SlotPublishView(PreviewFormView):
         slot_count = publish_series(series=form.series)
         query = {"from": str(localdate(form.previews[0].slot.start))}
         message = f"{format_count(slot_count, 'lesson')} published."
-        return ServiceResult(message, get_list_url(Slot, **query))
+        return ServiceResult(message, self.lesson_request_url or get_list_url(Slot, **query))
 
 
 class SlotCopyView(ObjectMixin[Slot], SlotPublishView):
@@ -58,7 +69,7 @@ class SlotCopyView(ObjectMixin[Slot], SlotPublishView):
     def get_initial(self) -> dict[str, Any]:
         slot = self.object
         return {
-            **model_to_dict(slot, DETAIL_FIELDS),
+            **forms.model_to_dict(slot, DETAIL_FIELDS),
             "start_times": [format_local_time(slot.start, self.center.zone)],
             "duration_minutes": (slot.end - slot.start) // MINUTE,
         }

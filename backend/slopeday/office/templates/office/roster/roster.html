@@ -39,9 +39,10 @@
           {% if slot.notes %}<li><span class="row-text"><span class="row-subtitle">Notes</span>{{ slot.notes|linebreaksbr }}</span></li>{% endif %}
         </ul>
       </section>
-      {% if not slot.cancelled_at %}
-        <div class="button-row"><a class="button" href="{{ cancel_url }}"><i class="icon" aria-hidden="true">event_busy</i>Cancel this lesson…</a></div>
-      {% endif %}
+      <div class="button-row">
+        <a class="button" href="{{ slot|object_url:'copy' }}"><i class="icon" aria-hidden="true">content_copy</i>Copy to other days</a>
+        {% if not slot.cancelled_at %}<a class="button" href="{{ cancel_url }}"><i class="icon" aria-hidden="true">event_busy</i>Cancel this lesson…</a>{% endif %}
+      </div>
       {% show_history slot %}
     </div>
   </div>
