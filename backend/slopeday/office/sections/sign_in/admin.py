@@ -7,6 +7,6 @@ office_site.register_page(
     "password/reset/", views.PasswordResetView, name="password_reset", is_public=True
 )
 office_site.register_page(
-    "password/set/<uidb64>/<token>/", views.PasswordSetView, name="password_set", is_public=True
+    "password/set/<uidb64>/", views.PasswordSetView, name="password_set", is_public=True
 )
 office_site.register_page("password/change/", views.PasswordChangeView, name="password_change")

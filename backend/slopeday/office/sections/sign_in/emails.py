@@ -11,12 +11,11 @@ from slopeday.accounts.models import StaffUser
 
 def send_password_link(*, staff_user: StaffUser) -> None:
     """E-mail a single-use link that sets the password. Raises OSError if sending fails."""
+    # The token is in the query string, which the access logs leave out.
     path = reverse(
         "admin:password_set",
-        args=[
-            urlsafe_base64_encode(force_bytes(staff_user.pk)),
-            default_token_generator.make_token(staff_user),
-        ],
+        args=[urlsafe_base64_encode(force_bytes(staff_user.pk))],
+        query={"token": default_token_generator.make_token(staff_user)},
     )
     context = {"staff_user": staff_user, "url": f"{settings.PUBLIC_URL}{path}"}
     send_mail(

@@ -3,7 +3,7 @@ from typing import Any
 from django.contrib import messages
 from django.contrib.auth import update_session_auth_hash
 from django.contrib.auth import views as auth_views
-from django.http import HttpResponse
+from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.urls import reverse, reverse_lazy
 from django.views.generic import FormView, View
 from django.views.generic.base import ContextMixin
@@ -47,6 +47,11 @@ class PasswordSetView(SiteContextMixin, auth_views.PasswordResetConfirmView):
     form_class: Any = forms.PasswordSetForm
     post_reset_login = True
     success_url = reverse_lazy("admin:index")
+
+    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+        # Django moves the token into the session and redirects to the URL without it.
+        token = request.GET.get("token", self.reset_url_token)
+        return super().dispatch(request, *args, token=token, **kwargs)
 
 
 class PasswordChangeView(ServiceFormView):
