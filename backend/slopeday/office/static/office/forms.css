@@ -153,6 +153,9 @@ select.chip {
 .field > .select2.select2-container .select2-selection__placeholder {
   color: var(--muted);
 }
+.field > .select2.select2-container .select2-selection .select2-selection__arrow {
+  top: 5px;
+}
 .field > .select2-hidden-accessible {
   min-height: 0;
 }

@@ -101,7 +101,7 @@
 }
 @media (pointer: fine) {
   .sidebar-link {
-    min-height: 38px;
+    min-height: 35px;
   }
 }
 .sidebar-link:hover,

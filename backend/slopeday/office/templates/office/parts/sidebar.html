@@ -12,7 +12,7 @@
       {% ifchanged link.item.group %}
         {% if link.item.group.label %}<p class="section-label">{{ link.item.group.label }}</p>{% endif %}
       {% endifchanged %}
-      <a class="sidebar-link" href="{{ link.item.url }}" {% if link.is_current %}aria-current="page"{% endif %}>
+      <a class="sidebar-link" href="{{ link.item.url }}" {% if link.is_current %}aria-current="page" x-on:load.window="$el.scrollIntoView({ block: 'nearest' })"{% endif %}>
         <i class="icon" aria-hidden="true">{{ link.item.icon }}</i>{{ link.item.title }}
         <span class="count-badge" id="count-{{ link.item.url_name }}">{{ link.count|default:"" }}</span>
       </a>
