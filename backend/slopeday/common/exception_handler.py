@@ -46,7 +46,9 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
 
 def format_validation_errors(errors: object) -> str:
     """Flatten a serializer's nested errors into `lines.0.slotId: This field is required.`."""
-    return " ".join(_iterate_messages(errors, path=[]))
+    message = " ".join(_iterate_messages(errors, path=[]))
+    # A message can quote the input, in which JSON allows lone surrogates that UTF-8 cannot encode.
+    return message.encode(errors="backslashreplace").decode()
 
 
 def _iterate_messages(errors: object, path: list[str]) -> Iterator[str]:

@@ -34,6 +34,14 @@ def test_validation_error_names_the_field(api_client):
     assert response.json()["detail"] == "lines.0.slotId: Must be an id string."
 
 
+def test_lone_surrogate_in_a_quoted_value_is_invalid(api_client):
+    body = rb'{"discipline": "\ud800"}'
+
+    response = api_client.generic("POST", "/requests", body, content_type="application/json")
+
+    assert get_error(response) == (400, "invalid")
+
+
 def test_forged_cursor_is_invalid(api_client):
     assert get_error(api_client.get("/slots?cursor=cD1hYmM=")) == (400, "invalid")
 
