@@ -1,3 +1,4 @@
+import re
 from decimal import Decimal
 from unittest.mock import patch
 
@@ -116,6 +117,17 @@ def test_credit_note_shows_the_refund_due(account):
     text = extract_text(invoice)
     assert "Credit note CN-2027-0001" in text
     assert "Refund due We will pay this back to you. €50.00" in text
+
+
+def test_tax_of_the_credit_notes_adds_up_to_the_tax_of_the_invoice():
+    invoice = create_invoice(AccountFactory(center__tax_rate=20), [6800, 6800])
+    credit_invoice(invoice, line_count=1)
+
+    credit_invoice(invoice)
+
+    text = extract_text(invoice)
+    assert "Tax (20%) €22.67" in text
+    assert re.findall(r"Includes (\S+) tax", text) == ["€11.33", "€11.34"]
 
 
 def test_unchanged_invoice_is_rendered_once(account):

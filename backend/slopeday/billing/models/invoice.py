@@ -122,6 +122,15 @@ class CreditNote(models.Model):
     def __str__(self) -> str:
         return self.number
 
+    def calculate_tax(self) -> int:
+        """Round cumulatively, so that crediting every line returns exactly the invoice's tax."""
+        invoice = self.invoice
+        earlier_cents = sum(
+            note.amount_cents for note in invoice.credit_notes.all() if note.pk < self.pk
+        )
+        cumulative_tax_cents = invoice.calculate_included_tax(earlier_cents + self.amount_cents)
+        return cumulative_tax_cents - invoice.calculate_included_tax(earlier_cents)
+
 
 class InvoiceLine(models.Model):
     invoice = models.ForeignKey(Invoice, models.PROTECT, related_name="lines")

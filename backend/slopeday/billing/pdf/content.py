@@ -82,7 +82,7 @@ def _list_center_details(invoice: Invoice) -> list[str]:
 
 def _describe_credit_note(credit_note: CreditNote) -> AmountRow:
     invoice = credit_note.invoice
-    tax = format_money(invoice.calculate_included_tax(credit_note.amount_cents), invoice.currency)
+    tax = format_money(credit_note.calculate_tax(), invoice.currency)
     summary = _join_details(
         format_date(credit_note.issued_on), credit_note.reason, f"Includes {tax} tax"
     )
