@@ -7,13 +7,11 @@ const TITLE = "That didn’t load";
 interface ErrorStateProps {
   message?: string;
   onRetry: () => void;
-  isRetrying?: boolean;
 }
 
 export function ErrorState({
   message = "Something went wrong on our side. Please try again in a moment.",
   onRetry,
-  isRetrying,
 }: ErrorStateProps): ReactElement {
   useAnnouncement(TITLE);
 
@@ -22,7 +20,7 @@ export function ErrorState({
       illustration="error"
       title={TITLE}
       message={message}
-      action={{ label: "Retry", onPress: onRetry, pending: isRetrying }}
+      action={{ label: "Retry", onPress: onRetry }}
     />
   );
 }

@@ -33,6 +33,12 @@ export function MonthCalendar({ initialDate, ...options }: MonthCalendarProps): 
 }
 
 const styles = StyleSheet.create({
-  // Extends into the parent's padding, so that seven 44-point days fit a 320-point sheet.
-  calendar: { marginHorizontal: -14, paddingLeft: 0, paddingRight: 0 },
+  calendar: {
+    // Fits the header and six weeks, so the arrows of a bottom sheet stay put between months.
+    minHeight: 334,
+    // Extends into the parent's padding, so that seven 44-point days fit a 320-point sheet.
+    marginHorizontal: -14,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
 });

@@ -7,14 +7,12 @@ const TITLE = "You’re offline";
 interface OfflineStateProps {
   message?: string;
   onRetry: () => void;
-  isRetrying?: boolean;
 }
 
 /** For a screen that is offline with nothing cached. */
 export function OfflineState({
   message = "This isn’t saved on your phone yet. It will load as soon as you have a signal.",
   onRetry,
-  isRetrying,
 }: OfflineStateProps): ReactElement {
   useAnnouncement(TITLE);
 
@@ -23,7 +21,7 @@ export function OfflineState({
       illustration="offline"
       title={TITLE}
       message={message}
-      action={{ label: "Retry", onPress: onRetry, pending: isRetrying }}
+      action={{ label: "Retry", onPress: onRetry }}
     />
   );
 }

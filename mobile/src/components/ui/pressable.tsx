@@ -15,7 +15,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 
 export interface PressableProps extends Pick<
   NativePressableProps,
-  "accessibilityHint" | "onLayout" | "onLongPress" | "testID"
+  "accessibilityHint" | "onLayout" | "testID"
 > {
   role: "button" | "link" | "tab" | "radio" | "checkbox" | "switch";
   /** The accessibility label. It replaces the text of `children` for screen readers. */

@@ -10,15 +10,13 @@ import { useAnnouncement } from "./use-announcement";
 
 interface TextFieldProps extends TextInputProps {
   value: string;
-  hint?: string;
-  /** Replaces `hint`, and is announced to screen readers. */
+  /** Shown below the input, and announced to screen readers. */
   error?: string | null;
   /** Shows a counter. Longer text is marked but not cut, so that pasted text is never lost. */
   characterLimit?: number;
 }
 
 export function TextField({
-  hint,
   error,
   characterLimit,
   className,
@@ -28,7 +26,6 @@ export function TextField({
   const characterCount = countCharacters(props.value);
   const hasCounter = characterLimit !== undefined;
   const isTooLong = hasCounter && characterCount > characterLimit;
-  const helpText = error ?? hint;
 
   return (
     <View className={clsx("gap-2", className)}>
@@ -36,7 +33,7 @@ export function TextField({
         {props.label}
       </Text>
       <TextInput
-        accessibilityHint={helpText}
+        accessibilityHint={error ?? undefined}
         textAlignVertical={props.multiline ? "top" : "center"}
         className={clsx(
           "rounded-input border bg-card px-4 py-3",
@@ -47,10 +44,10 @@ export function TextField({
         )}
         {...props}
       />
-      {(Boolean(helpText) || hasCounter) && (
+      {(Boolean(error) || hasCounter) && (
         <View className="flex-row gap-3">
-          <Text variant="secondary" tone={error ? "danger" : "muted"} className="flex-1">
-            {helpText}
+          <Text variant="secondary" tone="danger" className="flex-1">
+            {error}
           </Text>
           {hasCounter && (
             <Text
