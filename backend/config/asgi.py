@@ -3,7 +3,7 @@ import os
 from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
 
-from slopeday.messaging.chat.log_filter import install_log_filter
+from slopeday.common.log_filter import install_log_filter
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 

@@ -11,7 +11,11 @@ app.autodiscover_tasks()
 app.autodiscover_tasks(["slopeday.bookings.reminders"])
 # `expires` discards the runs that pile up while no worker is running.
 app.conf.beat_schedule = {
-    "send-queued-emails": {"task": "slopeday.centers.tasks.send_queued_emails", "schedule": 60},
+    "send-queued-emails": {
+        "task": "slopeday.centers.tasks.send_queued_emails",
+        "schedule": 60,
+        "options": {"expires": 60},
+    },
     "prune-sign-in-data": {"task": "slopeday.oauth.tasks.prune_sign_in_data", "schedule": 3600},
     "dispatch-notifications": {
         "task": "slopeday.notifications.tasks.dispatch_notifications",
@@ -55,6 +59,10 @@ app.conf.beat_schedule = {
         "task": "slopeday.rentals.tasks.poll_unsaved_passes",
         "schedule": 60,
         "options": {"expires": 60},
+    },
+    "prune-form-submissions": {
+        "task": "slopeday.office.tasks.prune_form_submissions",
+        "schedule": crontab(hour=3, minute=0),
     },
     "prune-notifications": {
         "task": "slopeday.notifications.tasks.prune_notifications",

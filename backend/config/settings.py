@@ -9,6 +9,7 @@ import django_stubs_ext
 import environ
 import fontpkg_dm_sans
 
+from config.environment import get_required_variable
 from config.office import UNFOLD as UNFOLD
 from config.openapi import SPECTACULAR_SETTINGS as SPECTACULAR_SETTINGS
 
@@ -19,8 +20,8 @@ env = environ.Env()
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
-SECRET_KEY = env.str("SECRET_KEY")
-PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+SECRET_KEY = get_required_variable("SECRET_KEY")
+PUBLIC_URL = get_required_variable("PUBLIC_URL").rstrip("/")
 ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname]
 
 INSTALLED_APPS = [
@@ -50,6 +51,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "slopeday.common.health.HealthMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
@@ -86,7 +88,7 @@ TIME_ZONE = "UTC"
 
 DATABASES: dict[str, dict[str, Any]] = {
     "default": {
-        **env.db_url("DATABASE_URL"),
+        **env.db_url_config(get_required_variable("DATABASE_URL")),
         "CONN_MAX_AGE": env.int("DATABASE_CONNECTION_MAX_AGE", default=600),
         "CONN_HEALTH_CHECKS": True,
         "TEST": {"CHARSET": "utf8mb4"},
@@ -102,7 +104,7 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Redis holds nothing that cannot be lost, so every client of it fails fast.
 
-REDIS_URL: str = env.str("REDIS_URL")
+REDIS_URL = get_required_variable("REDIS_URL")
 
 CACHES: dict[str, dict[str, Any]] = {
     "default": {
@@ -130,6 +132,8 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
                     "max_connections": 5000,
                 }
             ],
+            # All sockets of a process share one queue, which by default drops its 101st event.
+            "capacity": 10_000,
         },
     }
 }
@@ -219,9 +223,9 @@ if env.str("GOOGLE_WALLET_ISSUER_ID", default=""):
 
 # E-mail
 
-vars().update(env.email_url("EMAIL_URL"))
+vars().update(env.email_url_config(get_required_variable("EMAIL_URL")))
 EMAIL_TIMEOUT = 10
-DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM")
+DEFAULT_FROM_EMAIL = get_required_variable("EMAIL_FROM")
 
 # Push relay (optional)
 

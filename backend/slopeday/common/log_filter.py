@@ -1,13 +1,13 @@
-"""Keeps access tokens and message text out of Uvicorn's logs."""
+"""Keeps tokens and message text out of the logs of Gunicorn and Uvicorn."""
 
 import logging
 
-UVICORN_LOGGER_NAMES = ["uvicorn.access", "uvicorn.asgi", "uvicorn.error"]
+SERVER_LOGGER_NAMES = ["gunicorn.error", "uvicorn.access", "uvicorn.asgi", "uvicorn.error"]
 
 
 def install_log_filter() -> None:
-    # Naming these loggers in the LOGGING setting would remove the handlers that Uvicorn gave them.
-    for name in UVICORN_LOGGER_NAMES:
+    # Naming these loggers in the LOGGING setting would remove the server's own handlers.
+    for name in SERVER_LOGGER_NAMES:
         logging.getLogger(name).addFilter(_redact_record)
 
 
