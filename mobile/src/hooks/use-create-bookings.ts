@@ -1,11 +1,14 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { type ApiClient, readData } from "@/services/api/api-client";
+import { isServerUnavailable } from "@/services/api/api-error";
+import { queryRoots } from "@/services/cache/query-roots";
 import type { Booking, BookingInput, Quote } from "@/types/api";
 
 import { useBasket } from "./use-basket";
 import { useIdempotencyKey } from "./use-idempotency-key";
 import { useInvalidateBookings } from "./use-invalidate-bookings";
+import { useInvalidate } from "./use-refresh";
 import { useServices } from "./use-services";
 
 function buildInputs(quote: Quote): BookingInput[] {
@@ -37,6 +40,7 @@ export function useCreateBookings(): UseMutationResult<Booking[], Error, Quote> 
   const { api } = useServices();
   const basket = useBasket();
   const sendWithKey = useIdempotencyKey();
+  const invalidate = useInvalidate();
   const invalidateBookings = useInvalidateBookings();
   return useMutation({
     mutationFn: (quote) => {
@@ -44,6 +48,10 @@ export function useCreateBookings(): UseMutationResult<Booking[], Error, Quote> 
       return sendWithKey(lines, (key) => postBookings(api, lines, key));
     },
     onSuccess: (bookings) => basket.removeLines(bookings),
+    // After a refusal, a new quote names the lines at fault or gives the new price.
+    onError: (error) => {
+      if (!isServerUnavailable(error)) void invalidate(queryRoots.quotes);
+    },
     onSettled: () => void invalidateBookings(),
   });
 }

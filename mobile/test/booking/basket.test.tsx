@@ -129,6 +129,7 @@ describe("the review", () => {
     await app.press(/^Book for/);
 
     expect(screen.getByText("Slot just filled")).toBeOnTheScreen();
+    expect(screen.getByText("1 lesson can’t be booked")).toBeOnTheScreen();
     expect(app.server.state.lessons.bookings).toEqual([]);
   });
 

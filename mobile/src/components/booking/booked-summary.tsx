@@ -43,7 +43,7 @@ function BalanceLine({ label, value }: { label: string; value: string }): ReactE
   );
 }
 
-/** Confirms `bookings`, with the credits that remain and the money that is due. */
+/** Confirms `bookings`, with the money that is due and the credits that remain. */
 export function BookedSummary({ bookings }: { bookings: Booking[] }): ReactElement {
   const { center, students } = useMe();
   const groups = groupByStudent(bookings, students);
@@ -53,6 +53,14 @@ export function BookedSummary({ bookings }: { bookings: Booking[] }): ReactEleme
   return (
     <View className="gap-2">
       <SuccessMessage title="Booked" message={describeBookings(bookings, students)} />
+      {dueCents > 0 && (
+        <Card variant="inset">
+          <BalanceLine
+            label={invoiceNumber ? `Invoice ${invoiceNumber}` : "Pay at the center"}
+            value={formatMoney(dueCents, center)}
+          />
+        </Card>
+      )}
       {groups.flatMap(({ student, lines }) =>
         listPunchCards(lines).map((card) => (
           <Card key={card.id} variant="inset" className="gap-2.5">
@@ -63,14 +71,6 @@ export function BookedSummary({ bookings }: { bookings: Booking[] }): ReactEleme
             <SegmentedMeter value={card.creditsLeft} max={card.total} label="Credits left" />
           </Card>
         )),
-      )}
-      {dueCents > 0 && (
-        <Card variant="inset">
-          <BalanceLine
-            label={invoiceNumber ? `Invoice ${invoiceNumber}` : "Pay at the center"}
-            value={formatMoney(dueCents, center)}
-          />
-        </Card>
       )}
     </View>
   );
