@@ -52,6 +52,21 @@ test.each([
   await expect(services.api.GET("/me")).rejects.toMatchObject({ status, code: "invalid_response" });
 });
 
+test.each([
+  ["a dropped connection", 1000, "invalid_response"],
+  ["the timeout", 15_000, "timeout"],
+])("a body that %s cut short is an API error", async (_description, delayMs, code) => {
+  const { server, services } = await startServices();
+  const response = new Response(null, { headers: { "Content-Type": "application/json" } });
+  response.text = () => new Promise((resolve) => setTimeout(resolve, delayMs, '{"account":{'));
+  jest.spyOn(server, "fetch").mockResolvedValue(response);
+
+  const error = services.api.GET("/me").catch((reason) => reason);
+  await jest.advanceTimersByTimeAsync(delayMs);
+
+  expect(await error).toMatchObject({ code });
+});
+
 describe("idempotency keys", () => {
   const resolveWithKey = (key) => Promise.resolve(key);
   const rejectWithKey = (key) => Promise.reject(key);

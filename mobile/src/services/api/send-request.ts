@@ -1,4 +1,7 @@
+import { z } from "zod";
+
 import type { ServerGateway } from "../gateways/server-gateway";
+import { parseJson } from "../parse-json";
 import { ApiError, parseErrorResponse } from "./api-error";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -10,8 +13,9 @@ export async function sendRequest(server: ServerGateway, request: Request): Prom
   if (!response.ok) {
     throw parseErrorResponse(status, bodyText);
   }
-  // A captive portal answers 200 with its own HTML page.
-  if (bodyText !== "" && !response.headers.get("Content-Type")?.includes("json")) {
+  // A captive portal answers 200 with its own HTML page. On Android, Expo's fetch resolves to a
+  // partial body when the connection drops after the headers.
+  if (bodyText !== "" && parseJson(bodyText, z.unknown()) === null) {
     throw new ApiError("invalid_response", `HTTP ${status} response is not JSON.`, status);
   }
   return new Response(bodyText || null, { status });
@@ -26,7 +30,10 @@ async function fetchWithTimeout(
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await server.fetch(new Request(request, { signal: controller.signal }));
-    return { response, bodyText: await response.text() };
+    const bodyText = await response.text();
+    // On Android, an aborted read also resolves to the partial body.
+    if (controller.signal.aborted) throw new Error("The body read was aborted.");
+    return { response, bodyText };
   } catch (error) {
     // Expo's fetch rejects an aborted request with a plain Error, so only the signal tells.
     throw controller.signal.aborted
