@@ -35,6 +35,11 @@ class AccountAPIView(APIView):
     def center(self) -> Center:
         return self.account.center
 
+    @property
+    def default_response_headers(self) -> dict[str, str]:
+        # The phone's HTTP cache would keep an account's responses on disk after Sign out.
+        return {**super().default_response_headers, "Cache-Control": "private, no-store"}
+
     def check_permissions(self, request: Request) -> None:
         super().check_permissions(request)
         features = self.enabling_features

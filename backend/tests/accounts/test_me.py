@@ -63,3 +63,7 @@ def test_rate_limit_is_per_account(api_client, center, monkeypatch):
 
     assert get_error(api_client.get("/me")) == (429, "throttled")
     assert create_api_client(AccountFactory(center=center)).get("/me").status_code == 200
+
+
+def test_account_response_forbids_http_caching(api_client):
+    assert api_client.get("/me")["Cache-Control"] == "private, no-store"
