@@ -7,19 +7,23 @@ const DEFAULT_DATABASE_URL = "mysql://root@127.0.0.1:3306/slopeday";
 
 export const PYTHON_PATH = path.join(BACKEND_DIRECTORY, ".venv/bin/python");
 
-/** Spawn options for a backend process on the tests' own database. */
+/** Spawn options for a backend process on the tests' own database and Redis keys. */
 export function getProcessOptions() {
   const databaseUrl = (process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL).replace(
     /(\?.*)?$/,
     "_app_tests$1",
   );
+  const databaseName = path.basename(new URL(databaseUrl).pathname);
   const env = {
     ...process.env,
+    // No worker runs, so tasks would accumulate in Redis.
+    CELERY_BROKER_URL: "memory://",
     DATABASE_URL: databaseUrl,
-    DJANGO_SETTINGS_MODULE: "dev.settings",
+    DJANGO_SETTINGS_MODULE: "tests.settings",
     EMAIL_URL: "dummymail://",
-    MEDIA_ROOT: path.join(BACKEND_DIRECTORY, "var", path.basename(new URL(databaseUrl).pathname)),
+    MEDIA_ROOT: path.join(BACKEND_DIRECTORY, "var", databaseName),
     PUBLIC_URL: getServerUrl(),
+    REDIS_KEY_PREFIX: databaseName,
   };
   return { cwd: BACKEND_DIRECTORY, env };
 }
