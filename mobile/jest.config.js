@@ -12,8 +12,11 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
-    // These need the real server, and run through jest.server.config.js.
-    testPathIgnorePatterns: ["<rootDir>/test/contract/", "<rootDir>/test/integration/"],
+    testPathIgnorePatterns: [
+      // These need the real server, and run through jest.server.config.js.
+      "<rootDir>/test/(contract|integration)/",
+      `\\.(?!${platform})(android|ios)\\.test\\.`,
+    ],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     moduleNameMapper: {
       "\\.css$": "<rootDir>/test/mocks/stylesheet.ts",

@@ -13,6 +13,7 @@ import type { Center } from "@/types/api";
 import { EndSessionButton } from "./end-session-button";
 import { SignInHero } from "./sign-in-hero";
 import { SignInNotice } from "./sign-in-notice";
+import { useBackToCenters } from "./use-back-to-centers";
 
 export function SignIn({ center }: { center: Center }): ReactElement {
   const { session } = useServices();
@@ -20,6 +21,8 @@ export function SignIn({ center }: { center: Center }): ReactElement {
   const status = useSessionStatus();
   const signIn = useSignIn(center);
   const disabledReason = useWriteDisabledReason("sign in");
+  // An expired session still has data on the phone, which Back must not erase.
+  useBackToCenters(status !== "expired" && !signIn.isPending);
   return (
     <ScrollView
       bounces={false}
