@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { AppState, type AppStateStatus } from "react-native";
+import { AccessibilityInfo, AppState, type AppStateStatus, Platform } from "react-native";
 
 import { createEmitter } from "@/lib/emitter";
 
@@ -26,4 +26,13 @@ export function setAppState(state: AppStateStatus) {
 /** Every key and value in AsyncStorage. */
 export async function readStorage() {
   return Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+/** The latest message that the app asked the screen reader to speak. */
+export function getLastAnnouncement() {
+  const { announceForAccessibility, announceForAccessibilityWithOptions } =
+    jest.mocked(AccessibilityInfo);
+  const { mock } =
+    Platform.OS === "ios" ? announceForAccessibilityWithOptions : announceForAccessibility;
+  return mock.lastCall?.[0];
 }

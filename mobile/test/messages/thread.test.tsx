@@ -4,7 +4,9 @@ import { screen } from "@testing-library/react-native";
 import { MINUTE_MS } from "@/lib/datetime";
 
 import { STUDENT_EMAIL } from "../../dev/server/state/accounts";
+import { getLastAnnouncement } from "../helpers/device";
 import { actAndFlush, advanceTime } from "../helpers/time";
+import { sendLiveNotification } from "../notifications/helpers";
 import { renderMessages, typeMessage } from "./render-messages";
 
 async function renderFailedMessage() {
@@ -75,6 +77,14 @@ describe("the thread", () => {
     expect(app.server.getRequests("GET /messages")).toHaveLength(requestCount);
   });
 
+  test("announces a live reply to screen readers", async () => {
+    const app = await renderMessages();
+
+    await actAndFlush(() => app.server.sockets.sendStaffMessage("See you soon"));
+
+    expect(getLastAnnouncement()).toBe("Marta, See you soon");
+  });
+
   test("recovers a reply whose event was lost when the next one arrives", async () => {
     const app = await renderMessages();
     app.fakeSocket.dropEvents("message.new");
@@ -82,6 +92,30 @@ describe("the thread", () => {
     app.fakeSocket.dropEvents();
 
     await actAndFlush(() => app.server.sockets.sendStaffMessage("Next reply"));
+
+    expect(screen.getByText("Lost reply")).toBeOnTheScreen();
+  });
+
+  test("recovers a lost reply even if the first refetch fails", async () => {
+    const app = await renderMessages();
+    app.fakeSocket.dropEvents("message.new");
+    await actAndFlush(() => app.server.sockets.sendStaffMessage("Lost reply"));
+    app.fakeSocket.dropEvents();
+    app.server.addFault("GET /messages", { drop: "request", times: 1 });
+    await actAndFlush(() => app.server.sockets.sendStaffMessage("Next reply"));
+    await actAndFlush(() => app.server.sockets.markReadByStaff());
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByText("Lost reply")).toBeOnTheScreen();
+  });
+
+  test("recovers the latest reply from its notification if its event was lost", async () => {
+    const app = await renderMessages();
+    app.fakeSocket.dropEvents("message.new");
+    await actAndFlush(() => app.server.sockets.sendStaffMessage("Lost reply"));
+
+    await sendLiveNotification(app, { kind: "message_received" });
 
     expect(screen.getByText("Lost reply")).toBeOnTheScreen();
   });
@@ -149,6 +183,12 @@ describe("a message", () => {
     await app.pressInSheet("Delete message");
 
     expect(screen.queryByText("See you at ten")).not.toBeOnTheScreen();
+  });
+
+  test("that failed is announced to screen readers", async () => {
+    await renderFailedMessage();
+
+    expect(getLastAnnouncement()).toBe("1 message not sent");
   });
 
   test("that failed still waits for the user after a restart", async () => {

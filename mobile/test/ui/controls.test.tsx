@@ -1,12 +1,14 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { SegmentedMeter } from "@/components/ui/segmented-meter";
 import { SwitchRow } from "@/components/ui/switch-row";
+import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { showToast, ToastHost } from "@/components/ui/toast";
+import { typeScale } from "@/theme/typography";
 
+import { getLastAnnouncement } from "../helpers/device";
 import { renderComponent } from "./render-component";
 
 describe("Button", () => {
@@ -60,6 +62,14 @@ describe("SegmentedMeter", () => {
   });
 });
 
+describe("Text", () => {
+  it("has no fixed line height when it shrinks to fit", () => {
+    renderComponent(<Text adjustsFontSizeToFit>Upcoming</Text>);
+
+    expect(screen.getByText("Upcoming")).not.toHaveStyle({ lineHeight: typeScale.body.lineHeight });
+  });
+});
+
 describe("showToast", () => {
   beforeEach(() => {
     jest.useFakeTimers();
@@ -68,7 +78,7 @@ describe("showToast", () => {
   });
 
   it("announces the message to screen readers", () => {
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Copied");
+    expect(getLastAnnouncement()).toBe("Copied");
   });
 
   it("hides the message after its display time", () => {

@@ -14,6 +14,7 @@ import { useToday } from "@/hooks/use-today";
 import { ThreadList, type ThreadListRef } from "./thread-list";
 import { buildThreadRows } from "./thread-rows";
 import { ThreadSkeleton } from "./thread-skeleton";
+import { useThreadAnnouncements } from "./use-thread-announcements";
 
 export function Thread({ listRef }: { listRef: ThreadListRef }): ReactElement {
   const center = useCenter();
@@ -22,6 +23,7 @@ export function Thread({ listRef }: { listRef: ThreadListRef }): ReactElement {
   const unsentMessages = useUnsentMessages();
   const today = useToday();
   const rows = buildThreadRows(query.data ?? [], unsentMessages, today);
+  useThreadAnnouncements();
 
   if (rows.length > 0) {
     return (

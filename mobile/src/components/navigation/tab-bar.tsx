@@ -8,6 +8,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
+import { TAB_LIST_PROPS } from "@/components/ui/tab-list-props";
 import { useTabBarLayout } from "@/components/ui/use-tab-bar-layout";
 import { useCenter } from "@/hooks/use-me";
 import { useUnreadMessageCount } from "@/hooks/use-unread-message-count";
@@ -36,7 +37,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
   }
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       className="absolute inset-x-3.5 flex-row rounded-tab-bar border border-border bg-card px-2"
       style={[shadows.floating, { bottom: bottomOffset, height: TAB_BAR_HEIGHT }]}
     >

@@ -10,13 +10,10 @@ interface DateTileProps {
   date: string;
 }
 
+/** Its row is the accessibility element, because TalkBack would stop on a nested one too. */
 export function DateTile({ date }: DateTileProps): ReactElement {
   return (
-    <View
-      accessible
-      aria-label={formatDate(date, "weekdayLong")}
-      className="min-h-12 min-w-12 items-center justify-center rounded-input bg-background p-1"
-    >
+    <View className="min-h-12 min-w-12 items-center justify-center rounded-input bg-background p-1">
       <Text variant="tab" weight="bold" tone="muted" className="uppercase">
         {formatDate(date, "weekday")}
       </Text>

@@ -3,6 +3,7 @@ import { clsx } from "clsx";
 import { View } from "react-native";
 
 import { Pressable } from "./pressable";
+import { TAB_LIST_PROPS } from "./tab-list-props";
 import { Text } from "./text";
 
 interface SegmentedControlProps<Value extends string> {
@@ -19,7 +20,7 @@ export function SegmentedControl<Value extends string>({
   className,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="tablist" className={clsx("flex-row rounded-input bg-fill", className)}>
+    <View {...TAB_LIST_PROPS} className={clsx("flex-row rounded-input bg-fill", className)}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

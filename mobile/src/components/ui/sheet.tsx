@@ -47,6 +47,8 @@ export function Sheet({ dismissible = true, onClosed, ...props }: SheetProps): R
           // A closing sheet ignores touches, so that a double tap cannot confirm twice.
           className={clsx("flex-1", !isShown && "pointer-events-none")}
           style={variables}
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={requestClose}
         >
           <SurfaceTextColorContext value={null}>

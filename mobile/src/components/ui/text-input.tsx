@@ -1,6 +1,8 @@
 import { clsx } from "clsx";
+import { transparentize } from "color2k";
 import type { ReactElement, Ref } from "react";
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from "react-native";
@@ -23,7 +25,9 @@ export function TextInput({ label, className, ...props }: TextInputProps): React
       aria-label={label}
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
-      selectionColor={colors.accent}
+      // iOS makes the highlight translucent itself. Android would draw it opaque behind the text.
+      selectionColor={Platform.OS === "ios" ? colors.accent : transparentize(colors.accent, 0.65)}
+      selectionHandleColor={colors.accent}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={maxFontScales.body}
       className={clsx("outline-none", className)}

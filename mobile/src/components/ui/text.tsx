@@ -27,11 +27,13 @@ export function Text({
 }: TextProps): ReactElement {
   const color = useTextColor(tone);
   const fontFamily = weight ? fontFamilies[weight] : typeScale[variant].fontFamily;
+  // If layout rounds the view below a fixed line height, no size fits and iOS draws 4-point text.
+  const lineHeight = props.adjustsFontSizeToFit ? undefined : typeScale[variant].lineHeight;
 
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScales[variant]}
-      style={[typeScale[variant], { color, fontFamily }, style]}
+      style={[typeScale[variant], { color, fontFamily, lineHeight }, style]}
       {...props}
     />
   );

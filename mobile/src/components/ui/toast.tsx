@@ -1,7 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -12,6 +12,7 @@ import { useTheme } from "@/theme/theme-context";
 import type { Tone } from "@/theme/tones";
 
 import { IconText } from "./icon-text";
+import { announceMessage } from "./use-announcement";
 
 const DISPLAY_DURATION_MS = 4000;
 
@@ -25,7 +26,7 @@ const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 /** Replaces the current toast. A sheet covers toasts, so use `InlineNotice` inside one. */
 export function showToast(message: string, tone: Tone = "success"): void {
   useToastStore.setState({ toast: { message, tone } });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 function clearToast(): void {

@@ -1,9 +1,18 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
+
+export function announceMessage(message: string): void {
+  // Without `queue`, VoiceOver speaks only the last of several announcements.
+  if (Platform.OS === "ios") {
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  } else {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
 
 /** Has the screen reader speak `message` when it appears or changes. iOS has no live regions. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 }
