@@ -35,6 +35,28 @@ const developmentBranch = {
   message: "Pass a stand-in from the dev entry instead of branching in src/.",
 };
 
+const MISSING_API_MESSAGE =
+  "Jest and the browser preview support this API, but Hermes and React Native may not.";
+
+const missingProperties = [
+  { property: "toSorted" },
+  { property: "throwIfAborted" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Map", property: "groupBy" },
+  { object: "Object", property: "groupBy" },
+  { object: "Response", property: "json" },
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: MISSING_API_MESSAGE }));
+
+const missingGlobals = [
+  "crypto",
+  "document",
+  "localStorage",
+  "location",
+  "navigator",
+  "window",
+].map((name) => ({ name, message: MISSING_API_MESSAGE }));
+
 const branchInTest = {
   selector:
     "CallExpression:matches([callee.name=/^(it|test)$/], [callee.callee.object.name=/^(it|test)$/]) " +
@@ -88,6 +110,8 @@ module.exports = defineConfig([
         })),
         { name: "@expo-google-fonts/dm-sans", message: "Import one weight; the barrel adds all." },
       ],
+      "no-restricted-globals": ["error", ...missingGlobals],
+      "no-restricted-properties": ["error", ...missingProperties],
       "no-restricted-syntax": ["error", colorLiteral, developmentBranch],
     },
   },
