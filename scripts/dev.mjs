@@ -32,7 +32,7 @@ const { result } = concurrently(
     {
       ...backendOptions,
       name: "celery",
-      command: "poetry run celery --quiet --app config worker --beat --concurrency 2",
+      command: "poetry run celery --quiet --app config worker --beat",
     },
     // `raw` gives Expo the terminal, for its QR code and keyboard commands.
     { name: "expo", command: "npm start --silent", cwd: "mobile/dev", raw: true },
