@@ -18,3 +18,8 @@ def format_local_time(instant: datetime, zone: tzinfo) -> str:
 def format_local_datetime(instant: datetime, zone: tzinfo) -> str:
     """Return "Tue 12 Jan, 09:30"."""
     return dateformat.format(instant.astimezone(zone), "D j M, H:i")
+
+
+def format_local_datetime_with_year(instant: datetime, zone: tzinfo) -> str:
+    """Return "Tue 12 Jan 2027, 09:30"."""
+    return dateformat.format(instant.astimezone(zone), "D j M Y, H:i")

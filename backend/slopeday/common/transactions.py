@@ -11,6 +11,8 @@ from django.db import OperationalError, connection, transaction
 from django.db.models import Model
 from tenacity import retry, retry_if_exception, stop_after_attempt, wait_random
 
+from slopeday.common.errors import ErrorCode, NotFoundError
+
 Params = ParamSpec("Params")
 ResultT = TypeVar("ResultT")
 ModelT = TypeVar("ModelT", bound=Model)
@@ -44,4 +46,7 @@ def lock_rows(model: type[ModelT], primary_keys: Iterable[int]) -> dict[int, Mod
 
 
 def lock_row(model: type[ModelT], primary_key: int) -> ModelT:
-    return model._default_manager.select_for_update().get(pk=primary_key)
+    row = lock_rows(model, [primary_key]).get(primary_key)
+    if row is None:
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"{model.__name__} {primary_key} was deleted.")
+    return row

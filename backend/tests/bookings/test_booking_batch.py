@@ -5,6 +5,8 @@ from slopeday.bookings.models import Booking
 from tests.accounts.factories import StudentFactory
 from tests.bookings.factories import FullSlotFactory
 from tests.bookings.helpers import (
+    END,
+    START,
     create_daily_slots,
     get_values,
     list_notifications,
@@ -47,6 +49,15 @@ def test_one_refused_line_books_nothing(student, card, center, credit_slot):
     )
 
 
+@pytest.mark.parametrize(("first_start", "second_start"), [(START, END), (END, START)])
+def test_books_adjacent_lessons_in_either_order(student, center, first_start, second_start):
+    slots = [
+        SlotFactory(center=center, start=first_start),
+        SlotFactory(center=center, start=second_start),
+    ]
+    assert post_batch([student], slots).status_code == 201
+
+
 def test_refuses_a_repeated_line(student, slot):
     assert get_error(post_batch([student], [slot, slot])) == (409, "time_clash")
 
@@ -72,7 +83,7 @@ def test_sends_one_notification(student, center):
     post_batch([student, sibling], create_daily_slots(center, 4))
     [notification] = list_notifications(student, "booking_created")
     assert notification.title == "8 lessons booked for Mia and Theo"
-    assert notification.body.endswith("Theo: Parallel turns on Tue 12 Jan, 10:00. And 3 more.")
+    assert notification.body.endswith("Theo: Parallel turns on Tue 12 Jan, 10:00\nAnd 3 more")
 
 
 def test_cancelling_one_booking_credits_only_its_line(student, center, money_slot):

@@ -50,6 +50,11 @@ def test_money_price_is_invoiced(student, money_slot):
     assert (invoice.amount_cents, invoice.number) == (6800, booking["invoiceNumber"])
 
 
+def test_invoice_line_states_the_student_and_the_full_date(student, money_slot):
+    post_booking(student, money_slot)
+    assert Invoice.objects.get().lines.get().detail == "Mia · Tue 12 Jan 2027, 10:00"
+
+
 def test_invoice_is_hidden_when_invoices_are_off(student, center, money_slot):
     disable_features(center, "invoices")
     booking = post_booking(student, money_slot).json()
@@ -145,6 +150,13 @@ def test_refuses_a_price_that_changed_after_the_quote(student, money_slot):
     charge = get_quote_line(student, money_slot)["charge"]
     update_row(money_slot, price_cents=6801)
     response = post_booking(student, money_slot, expectedCharge=charge)
+    assert get_error(response) == (409, "price_changed")
+
+
+def test_refuses_more_credits_than_were_quoted(student, card, credit_slot):
+    charge = get_quote_line(student, credit_slot)["charge"]
+    update_row(credit_slot, price_credits=2)
+    response = post_booking(student, credit_slot, expectedCharge=charge)
     assert get_error(response) == (409, "price_changed")
 
 

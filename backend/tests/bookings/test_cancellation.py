@@ -4,7 +4,7 @@ import pytest
 
 from slopeday.billing.models import Invoice
 from slopeday.bookings.services.attendance import record_attendance
-from slopeday.bookings.services.cancellation import cancel_booking_as_staff
+from slopeday.bookings.services.cancellation import cancel_booking, cancel_booking_as_staff
 from tests.billing.factories import PunchCardFactory, credit_invoice, pay_invoice
 from tests.bookings.factories import BookingFactory
 from tests.bookings.helpers import (
@@ -148,7 +148,7 @@ def test_staff_refund_keeps_the_card_valid_for_fourteen_days(
 def test_staff_cancel_states_the_reason_and_the_refund(invoiced_booking, refund, expected_ending):
     cancel_booking_as_staff(booking=invoiced_booking, reason="Wind", refund=refund)
     [notification] = list_notifications(invoiced_booking.student, "booking_cancelled")
-    assert notification.body == f"Mia: Parallel turns on Tue 12 Jan, 10:00. Wind. {expected_ending}"
+    assert notification.body == f"Mia: Parallel turns on Tue 12 Jan, 10:00\nWind. {expected_ending}"
 
 
 def test_staff_cancel_leaves_a_cancelled_booking_unchanged(booking):
@@ -160,3 +160,9 @@ def test_staff_cancel_leaves_a_cancelled_booking_unchanged(booking):
 def test_refuses_a_reason_over_200_characters(booking):
     with expect_error("invalid"):
         cancel_booking_as_staff(booking=booking, reason="x" * 201, refund=True)
+
+
+def test_booking_deleted_before_the_lock_is_not_found(booking):
+    reload_row(booking).delete()
+    with expect_error("not_found"):
+        cancel_booking(booking=booking)

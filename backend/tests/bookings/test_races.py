@@ -14,7 +14,7 @@ from slopeday.bookings.services.slot_cancellation import cancel_slots
 from slopeday.bookings.services.slot_changes import update_slot
 from slopeday.bookings.tasks import advance_waitlists
 from tests.accounts.factories import AccountFactory, StudentFactory
-from tests.billing.factories import PunchCardFactory
+from tests.billing.factories import PunchCardFactory, credit_invoice
 from tests.bookings.factories import (
     BookingFactory,
     FullSlotFactory,
@@ -172,3 +172,15 @@ def test_slot_cancelled_during_bookings_keeps_none(center, slot):
         [*build_booking_calls(create_students(center, 6), [slot]), cancel_call, cancel_call]
     )
     assert (reload_row(slot).booked, slot.bookings.filter(state="Booked").count()) == (0, 0)
+
+
+def test_slot_cancellation_own_cancels_and_credit_notes_together_refund_once(account, center):
+    slots = create_daily_slots(center, 4, price_cents=4500)
+    bookings = [BookingFactory(student__account=account, slot=slot) for slot in slots]
+    calls = [
+        *[partial(cancel_slots, slots=slots, reason="Wind", refund=True)] * 2,
+        *[partial(post_cancel, booking) for booking in bookings],
+        *[partial(credit_invoice, invoice) for invoice in Invoice.objects.all()],
+    ]
+    assert count_outcomes(calls) == {"success": 10}
+    assert list(Invoice.objects.values_list("credited_cents", flat=True)) == [4500] * 4

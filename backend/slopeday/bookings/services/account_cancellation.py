@@ -10,8 +10,8 @@ from slopeday.bookings.models import (
     LessonRequestState,
     WaitlistEntry,
 )
-from slopeday.bookings.services.cancellation import cancel_locked_booking
-from slopeday.bookings.services.locking import lock_booking
+from slopeday.bookings.services.cancellation import cancel_locked_bookings
+from slopeday.bookings.services.locking import lock_bookings
 from slopeday.bookings.services.waitlist import leave_waitlist
 from slopeday.common.transactions import lock_rows, run_in_transaction
 from slopeday.lessons.models import Slot
@@ -39,7 +39,6 @@ def cancel_account_bookings(*, account: Account) -> None:
     )
     for entry in entries:
         leave_waitlist(entry=entry)
-    for booking in bookings:
-        cancel_locked_booking(
-            booking=lock_booking(booking), cancelled_by=CancelledBy.ACCOUNT, refund=True
-        )
+    cancel_locked_bookings(
+        bookings=lock_bookings(bookings), cancelled_by=CancelledBy.ACCOUNT, refund=True
+    )

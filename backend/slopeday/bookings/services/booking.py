@@ -10,7 +10,7 @@ from slopeday.bookings.services.idempotency import create_rows_once
 from slopeday.bookings.services.notifications import notify_bookings_created
 from slopeday.bookings.services.quotes import BookingLine, Quote, QuoteLine, quote_bookings
 from slopeday.bookings.services.waitlist_offers import set_entry_state
-from slopeday.bookings.services.wording import format_lesson_label, format_start
+from slopeday.bookings.services.wording import format_invoice_detail, format_lesson_label
 from slopeday.common.errors import ErrorCode
 from slopeday.common.transactions import run_in_transaction
 from slopeday.lessons.models import Slot
@@ -99,7 +99,7 @@ def _invoice_bookings(account: Account, bookings: list[Booking]) -> None:
     lines = [
         InvoiceLineInput(
             text=booking.slot.title,
-            detail=f"{booking.student.first_name} · {format_start(booking.slot)}",
+            detail=format_invoice_detail(booking),
             amount_cents=booking.charged_cents,
         )
         for booking in bookings

@@ -9,6 +9,7 @@ from slopeday.bookings.services.wording import (
     describe_lesson,
     describe_new_booking,
     describe_refund,
+    format_cancellation_title,
     join_sentences,
     join_student_names,
 )
@@ -45,14 +46,11 @@ def notify_request_declined(lesson_request: LessonRequest) -> None:
     )
 
 
-def notify_bookings_cancelled(
-    bookings: Sequence[Booking], *, reason: str, refund: bool, key: str | None = None
-) -> None:
-    title = "Lesson cancelled" if len(bookings) == 1 else f"{len(bookings)} lessons cancelled"
-    body = join_sentences(
-        describe_bookings(bookings), reason, describe_refund(bookings, refund=refund)
-    )
-    _notify_account(bookings, NotificationKind.BOOKING_CANCELLED, title, body, key=key)
+def notify_bookings_cancelled(bookings: Sequence[Booking], *, reason: str, refund: bool) -> None:
+    title = format_cancellation_title(len(bookings))
+    terms = join_sentences(reason, describe_refund(bookings, refund=refund))
+    body = f"{describe_bookings(bookings)}\n{terms}".strip()
+    _notify_account(bookings, NotificationKind.BOOKING_CANCELLED, title, body)
 
 
 def notify_slot_changed(slot: Slot, previous_slot: Slot, roster: Sequence[Booking]) -> None:
@@ -96,11 +94,7 @@ def notify_evaluation_recorded(evaluation: Evaluation) -> None:
 
 
 def _notify_account(
-    bookings: Sequence[Booking],
-    kind: NotificationKind,
-    title: str,
-    body: str,
-    key: str | None = None,
+    bookings: Sequence[Booking], kind: NotificationKind, title: str, body: str
 ) -> None:
     """Notify the one account of `bookings`. A tap opens the lesson, if they share one."""
     slot_ids = {booking.slot_id for booking in bookings}
@@ -111,7 +105,6 @@ def _notify_account(
         body=body,
         student=_get_only_student(bookings),
         target_id=bookings[0].pk if len(slot_ids) == 1 else None,
-        key=key,
     )
 
 

@@ -1,19 +1,19 @@
 """Cancelling whole slots, as in bad weather.
 
-One transaction marks the slots with the terms. Each booking is then cancelled in a transaction of
-its own, so an interrupted run can be resumed.
+One transaction marks the slots with the terms. Each account's bookings are then cancelled in a
+transaction of their own, so an interrupted run can be resumed and notifies no account twice.
 """
 
+from collections import defaultdict
 from collections.abc import Iterable
-from datetime import datetime
 
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from slopeday.bookings.models import Booking, BookingState, CancelledBy, WaitlistState
 from slopeday.bookings.selectors.waitlist import list_active_entries
-from slopeday.bookings.services.cancellation import cancel_locked_booking
-from slopeday.bookings.services.locking import lock_booking
+from slopeday.bookings.services.cancellation import cancel_locked_bookings
+from slopeday.bookings.services.locking import lock_bookings
 from slopeday.bookings.services.notifications import notify_bookings_cancelled
 from slopeday.bookings.services.waitlist_offers import set_entry_state
 from slopeday.common.transactions import lock_rows, run_in_transaction
@@ -60,42 +60,27 @@ def _mark_slots_cancelled(slot_ids: list[int], reason: str, refund: bool) -> lis
 
 
 def _cancel_bookings(slots: list[Slot]) -> int:
-    bookings = list(list_affected_bookings(slots))
-    for booking in bookings:
-        _cancel_booking(booking)
+    # A resumed run can include slots that were cancelled on different terms.
+    booking_groups = defaultdict(list)
+    for booking in list_affected_bookings(slots):
+        slot = booking.slot
+        group_key = booking.student.account_id, slot.cancel_reason, slot.is_cancelled_with_refund
+        booking_groups[group_key].append(booking)
+    cancelled_count = 0
+    for (_, reason, refund), bookings in booking_groups.items():
+        cancelled_count += _cancel_booking_group(bookings, reason, refund)
     Slot.objects.filter(pk__in=[slot.pk for slot in slots]).update(is_cancellation_pending=False)
-    return len(bookings)
+    return cancelled_count
 
 
 @run_in_transaction
-def _cancel_booking(booking: Booking) -> None:
-    booking = lock_booking(booking)
-    if booking.state != BookingState.BOOKED:
-        return
-    slot = booking.slot
-    assert slot.cancelled_at is not None
-    reason, refund = slot.cancel_reason, slot.is_cancelled_with_refund
-    cancel_locked_booking(
-        booking=booking, cancelled_by=CancelledBy.CENTER, reason=reason, refund=refund
-    )
-    # The slots of one action share `cancelled_at`, which therefore identifies the action.
-    notify_bookings_cancelled(
-        _list_action_bookings(booking.student.account_id, slot.cancelled_at),
-        reason=reason,
-        refund=refund,
-        key=f"slots-cancelled:{slot.cancelled_at.isoformat()}",
-    )
-
-
-def _list_action_bookings(account_id: int, cancelled_at: datetime) -> list[Booking]:
-    # Includes those still to be cancelled, so that an e-mail sent during the run names them all.
-    return list(
-        Booking.objects.filter(
-            Q(state=BookingState.BOOKED)
-            | Q(cancelled_by=CancelledBy.CENTER, cancelled_at__gte=cancelled_at),
-            student__account=account_id,
-            slot__cancelled_at=cancelled_at,
+def _cancel_booking_group(bookings: list[Booking], reason: str, refund: bool) -> int:
+    active_bookings = [
+        booking for booking in lock_bookings(bookings) if booking.state == BookingState.BOOKED
+    ]
+    if active_bookings:
+        cancel_locked_bookings(
+            bookings=active_bookings, cancelled_by=CancelledBy.CENTER, reason=reason, refund=refund
         )
-        .select_related("student__account", "slot__center")
-        .order_by("slot__start", "pk")
-    )
+        notify_bookings_cancelled(active_bookings, reason=reason, refund=refund)
+    return len(active_bookings)

@@ -6,7 +6,11 @@ from django.template.defaultfilters import pluralize
 from django.utils.text import get_text_list
 
 from slopeday.bookings.models import Booking, ChargeKind
-from slopeday.common.dates import format_local_datetime, format_local_time
+from slopeday.common.dates import (
+    format_local_datetime,
+    format_local_datetime_with_year,
+    format_local_time,
+)
 from slopeday.common.money import format_money
 from slopeday.lessons.models import Slot
 
@@ -40,14 +44,25 @@ def format_lesson_label(slot: Slot) -> str:
     return f"{slot.title} · {format_start(slot)}"
 
 
+def format_invoice_detail(booking: Booking) -> str:
+    """Return "Mia · Tue 12 Jan 2027, 09:30"."""
+    start = format_local_datetime_with_year(booking.slot.start, booking.slot.center.zone)
+    return f"{booking.student.first_name} · {start}"
+
+
+def format_cancellation_title(booking_count: int) -> str:
+    return "Lesson cancelled" if booking_count == 1 else f"{booking_count} lessons cancelled"
+
+
 def describe_bookings(bookings: Sequence[Booking]) -> str:
+    """Return one line for each booking."""
     descriptions = [
         f"{booking.student.first_name}: {describe_lesson(booking.slot)}"
         for booking in bookings[:MAX_LISTED_BOOKING_COUNT]
     ]
     if unlisted_count := len(bookings) - len(descriptions):
         descriptions.append(f"And {unlisted_count} more")
-    return join_sentences(*descriptions)
+    return "\n".join(descriptions)
 
 
 def describe_new_booking(booking: Booking) -> str:
