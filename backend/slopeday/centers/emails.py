@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from email.utils import formataddr
+from email.utils import formataddr, parseaddr
 
 from django.conf import settings
 from django.core.mail import EmailMultiAlternatives
@@ -33,10 +33,11 @@ def send_center_email(
         "paragraphs": paragraphs,
         "button": button,
     }
+    _, sender_address = parseaddr(settings.DEFAULT_FROM_EMAIL)
     email = EmailMultiAlternatives(
         subject=_collapse_whitespace(subject),
         body=render_to_string("emails/message.txt", context),
-        from_email=formataddr((_collapse_whitespace(center.name), settings.DEFAULT_FROM_EMAIL)),
+        from_email=formataddr((_collapse_whitespace(center.name), sender_address)),
         to=[recipient],
         reply_to=[center.email],
     )
