@@ -29,7 +29,8 @@ class BearerAuthentication(BaseAuthentication):
         return "Bearer"
 
 
-class BearerAuthenticationScheme(OpenApiAuthenticationExtension):
+# The base class's __init_subclass__ has no annotations.
+class BearerAuthenticationScheme(OpenApiAuthenticationExtension):  # type: ignore[no-untyped-call]
     target_class = BearerAuthentication
     name = "accessToken"
 

@@ -4,6 +4,7 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.serializers import ListSerializer
 from rest_framework.views import APIView
 
 from slopeday.centers.models import Center
@@ -16,7 +17,7 @@ class CenterListView(APIView):
 
     @extend_schema(operation_id="listCenters", responses=CenterSerializer(many=True))
     def get(self, request: Request) -> Response:
-        return Response(CenterSerializer(Center.objects.all(), many=True).data)
+        return Response(ListSerializer(Center.objects.all(), child=CenterSerializer()).data)
 
 
 class CenterLogoView(APIView):

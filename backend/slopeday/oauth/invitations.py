@@ -1,6 +1,6 @@
 """E-mails with a link to the page on which an account holder chooses a password."""
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 
 from django.conf import settings
 from django.contrib.auth.tokens import PasswordResetTokenGenerator
@@ -15,6 +15,9 @@ from slopeday.centers.models import Center, QueuedEmail
 
 class AccountTokenGenerator(PasswordResetTokenGenerator):
     key_salt = "slopeday.oauth.AccountTokenGenerator"
+    # django-stubs restricts these methods to AUTH_USER_MODEL, but any AbstractBaseUser works.
+    make_token: Callable[..., str]
+    check_token: Callable[..., bool]
 
 
 password_token_generator = AccountTokenGenerator()
