@@ -1,4 +1,5 @@
 import shutil
+import socket
 
 import pytest
 from django.core.cache import cache
@@ -35,6 +36,14 @@ def student(account):
 @pytest.fixture
 def api_client(account):
     return create_api_client(account)
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is reserved for this test and refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+import time_machine
 from django.utils import timezone
 
 from dev.seed.families import get_guardian, get_student
@@ -25,14 +26,24 @@ from slopeday.notifications.services import mark_notifications_read
 
 
 def seed_lessons(center: Center) -> None:
-    seed_timetable(center)
-    seed_lesson_history(center)
+    # The services refuse lessons that have started, so today's are set up at local midnight.
+    with time_machine.travel(center.get_day_start(center.get_local_date()).timestamp()):
+        seed_timetable(center)
+        seed_lesson_history(center)
+        _seed_todays_bookings(center)
     _seed_bookings(center)
     if center.has_feature(Feature.REQUESTS):
         _seed_requests(center)
     mark_notifications_read(account=get_guardian(center))
     _seed_cancelled_lesson(center)
     _seed_waitlists(center)
+
+
+def _seed_todays_bookings(center: Center) -> None:
+    _book_slot(get_slot(center, "green-1", 0), "Jan", "Sofia", "Chidi")
+    _book_slot(get_slot(center, "blue-1", 0), "Léo")
+    _book_slot(get_slot(center, "blue-2", 0), "Łucja", "Дарина", "さくら", "Matteo", "Zoé")
+    _book_slot(get_slot(center, "red-1", 0), "Ada")
 
 
 def _seed_bookings(center: Center) -> None:

@@ -1,4 +1,3 @@
-import socket
 from datetime import UTC, datetime
 
 import pytest
@@ -18,11 +17,3 @@ def relay(httpserver, settings):
     httpserver.expect_request("/push", method="POST").respond_with_data(status=204)
     settings.PUSH_RELAY_URL = httpserver.url_for("/push")
     return httpserver
-
-
-@pytest.fixture
-def closed_port():
-    """A loopback port that is reserved for this test and refuses connections."""
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        yield reserved_socket.getsockname()[1]

@@ -18,16 +18,26 @@ def get_quoted_card(center, first_name):
     return line["punchCard"]["used"], line["punchCard"]["total"]
 
 
-@pytest.mark.django_db
-@pytest.mark.parametrize("now", ["2027-01-11T05:00+01:00", "2027-03-27T23:30+01:00"])
-def test_sample_data_supports_the_acceptance_checks(time_machine, now):
+def seed_main_center(time_machine, now):
     time_machine.move_to(datetime.fromisoformat(now), tick=False)
     center = seed_centers()[0]
     seed_families(center)
     seed_billing(center)
     seed_lessons(center)
+    return center
+
+
+@pytest.mark.parametrize("now", ["2027-01-11T05:00+01:00", "2027-03-27T23:30+01:00"])
+def test_sample_data_supports_the_acceptance_checks(db, time_machine, now):
+    center = seed_main_center(time_machine, now)
 
     assert get_quoted_card(center, "Anna") == get_quoted_card(center, "Mia") == (3, 10)
     assert (
         get_student(center, "Anna").bookings.filter(slot__start=timezone.now() + 5 * HOUR).exists()
     )
+
+
+def test_evening_seed_includes_the_booked_lessons_of_that_morning(db, time_machine):
+    center = seed_main_center(time_machine, "2027-01-11T22:00+01:00")
+
+    assert get_slot(center, "blue-2", day_offset=0).booked == 5
