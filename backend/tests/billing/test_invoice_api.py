@@ -1,3 +1,4 @@
+from datetime import datetime
 from unittest.mock import ANY
 
 import pytest
@@ -69,6 +70,20 @@ def test_detail_has_lines_payments_and_credit_notes(account):
             "instructions": "",
         },
     }
+
+
+@pytest.mark.parametrize(
+    ("now", "expected_status"),
+    [("2027-02-08T23:59-07:00", "Open"), ("2027-02-09T00:00-07:00", "Overdue")],
+)
+def test_invoice_becomes_overdue_at_the_centers_midnight(time_machine, now, expected_status):
+    time_machine.move_to(datetime.fromisoformat("2027-01-10T12:00-07:00"))
+    invoice = create_invoice(AccountFactory(center__timezone="America/Denver"))
+    time_machine.move_to(datetime.fromisoformat(now))
+
+    response = create_api_client(invoice.account).get(f"/invoices/{invoice.pk}")
+
+    assert response.json()["status"] == expected_status
 
 
 def test_list_row_equals_the_detail(api_client, account):

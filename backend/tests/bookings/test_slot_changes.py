@@ -6,7 +6,8 @@ import pytest
 from slopeday.bookings.services import slot_changes
 from slopeday.bookings.services.attendance import record_attendance
 from slopeday.bookings.services.slot_changes import update_slot
-from tests.bookings.factories import BookingFactory, book_seats
+from slopeday.bookings.tasks import advance_waitlists
+from tests.bookings.factories import BookingFactory, WaitlistEntryFactory, book_seats
 from tests.bookings.helpers import (
     DAY,
     END,
@@ -113,6 +114,14 @@ def test_capacity_can_equal_the_booked_count(slot):
 
 def test_refuses_a_capacity_below_the_booked_count(slot):
     book_seats(slot, 2)
+    with expect_error("capacity_too_low"):
+        update_slot(slot=slot, capacity=1)
+
+
+def test_refuses_a_capacity_that_removes_a_held_seat(student):
+    slot = WaitlistEntryFactory(student=student).slot
+    update_slot(slot=slot, capacity=2)
+    advance_waitlists()
     with expect_error("capacity_too_low"):
         update_slot(slot=slot, capacity=1)
 

@@ -4,6 +4,7 @@ import pytest
 from django.test import Client
 from django.utils import timezone
 
+from slopeday.accounts.services import deactivate_account
 from slopeday.centers.models import QueuedEmail
 from slopeday.oauth.invitations import invite_accounts
 from tests.accounts.factories import AccountFactory
@@ -68,6 +69,12 @@ def test_reset_link_is_single_use(client, reset_url):
     submit_password(reset_url)
 
     assert "This link has expired" in client.get(reset_url).text
+
+
+def test_reset_link_of_a_deactivated_account_is_refused(account, reset_url):
+    deactivate_account(account=account)
+
+    assert submit_password(reset_url).status_code == 400
 
 
 def test_reset_link_expires(client, reset_url, time_machine):
