@@ -94,7 +94,7 @@ class QueuedEmail(models.Model):
     """An e-mail that outlasts an outage of the mail server. It is deleted once it is sent."""
 
     center = models.ForeignKey(Center, models.CASCADE, related_name="queued_emails")
-    recipient = models.EmailField()
+    recipient = models.EmailField(db_index=True)
     subject = models.CharField(max_length=200)
     paragraphs = models.JSONField()
     button_label = models.CharField(max_length=50, blank=True)

@@ -26,9 +26,12 @@ def send_queued_emails() -> None:
 def _send_next_email() -> bool:
     """Return False if no e-mail is due or the mail server has failed."""
     now = timezone.now()
-    due_emails = QueuedEmail.objects.select_for_update(skip_locked=True).filter(due_at__lte=now)
-    # Newest first, so that a password reset does not wait behind a bulk invitation.
-    email = due_emails.order_by("-pk").first()
+    # The newest e-mail selects the recipient, so that a password reset precedes a bulk invitation.
+    due_emails = QueuedEmail.objects.filter(due_at__lte=now).order_by("-pk")
+    recipient = due_emails.values_list("recipient", flat=True).first()
+    # A recipient's e-mails are sent oldest first, so that the last one holds the current state.
+    recipient_emails = QueuedEmail.objects.filter(recipient=recipient)
+    email = recipient_emails.select_for_update(skip_locked=True).order_by("pk").first()
     if email is None:
         return False
     try:
@@ -43,9 +46,8 @@ def _send_next_email() -> bool:
         # The exception's text can hold the recipient's address.
         logger.warning("Sending queued e-mail %s failed: %s", email.pk, type(error).__name__)
         if _is_retryable(error) and now < email.created_at + RETRY_PERIOD:
-            email.due_at = now + RETRY_DELAY
-            email.save(update_fields=["due_at"])
-            # A refusal of this e-mail must not hold up the others.
+            recipient_emails.update(due_at=now + RETRY_DELAY)
+            # A refusal of this e-mail must not delay other recipients.
             return isinstance(error, SMTPRecipientsRefused | SMTPDataError)
     email.delete()
     return True
@@ -54,4 +56,6 @@ def _send_next_email() -> bool:
 def _is_retryable(error: OSError | ValueError) -> bool:
     if isinstance(error, SMTPRecipientsRefused):
         return any(code < MIN_PERMANENT_SMTP_CODE for code, _ in error.recipients.values())
+    if isinstance(error, SMTPDataError):
+        return error.smtp_code < MIN_PERMANENT_SMTP_CODE
     return isinstance(error, OSError)

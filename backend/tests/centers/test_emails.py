@@ -10,9 +10,9 @@ from tests.centers.factories import CenterFactory
 from tests.helpers import run_concurrently
 
 
-def queue_email(center, subject="Welcome", paragraph="Hello"):
+def queue_email(center, subject="Welcome", paragraph="Hello", recipient="anna@example.com"):
     QueuedEmail.objects.create(
-        center=center, recipient="anna@example.com", subject=subject, paragraphs=[paragraph]
+        center=center, recipient=recipient, subject=subject, paragraphs=[paragraph]
     )
 
 
@@ -29,8 +29,27 @@ def test_concurrent_workers_send_an_email_once(transactional_db, center, mailout
     assert len(mailoutbox) == 1
 
 
-def test_newest_email_is_sent_first(center, mailoutbox):
-    queue_email(center, "Invitation")
+def test_recipient_gets_emails_in_queue_order(center, mailoutbox):
+    queue_email(center, "Moved to 11:00")
+    queue_email(center, "Moved to 14:00")
+
+    send_queued_emails()
+
+    assert [email.subject for email in mailoutbox] == ["Moved to 11:00", "Moved to 14:00"]
+
+
+def test_failed_email_precedes_a_later_one_to_its_recipient(center, mailoutbox):
+    queue_email(center, "Lesson changed")
+    send_with_mail_error(ConnectionRefusedError())
+    queue_email(center, "Lesson cancelled")
+
+    send_queued_emails()
+
+    assert [email.subject for email in mailoutbox] == ["Lesson changed", "Lesson cancelled"]
+
+
+def test_recipient_of_the_newest_email_is_served_first(center, mailoutbox):
+    queue_email(center, "Invitation", recipient="ben@example.com")
     queue_email(center, "Reset")
 
     send_queued_emails()
@@ -64,8 +83,17 @@ def test_greylisted_recipient_is_retried(center):
     assert QueuedEmail.objects.exists()
 
 
-def test_deferred_email_does_not_delay_the_next(center):
+def test_refused_content_does_not_block_a_later_email_to_its_recipient(center):
+    queue_email(center, "Refused")
     queue_email(center, "Accepted")
+
+    send_with_mail_error([SMTPDataError(554, b"Message rejected"), 1])
+
+    assert not QueuedEmail.objects.exists()
+
+
+def test_deferred_email_does_not_delay_another_recipient(center):
+    queue_email(center, "Accepted", recipient="ben@example.com")
     queue_email(center, "Deferred")
 
     send_with_mail_error([SMTPDataError(451, b"Try again later"), 1])
@@ -89,3 +117,12 @@ def test_center_name_stays_text_in_the_sender_header(db, mailoutbox, settings):
     send_queued_emails()
 
     assert mailoutbox[0].message()["From"] == '"Ski, Board <Co>" <no-reply@example.com>'
+
+
+def test_center_name_replaces_a_configured_sender_name(db, mailoutbox, settings):
+    settings.DEFAULT_FROM_EMAIL = "Slopeday <no-reply@example.com>"
+    queue_email(CenterFactory(name="Alpenhorn"))
+
+    send_queued_emails()
+
+    assert mailoutbox[0].from_email == "Alpenhorn <no-reply@example.com>"

@@ -20,7 +20,7 @@ class Migration(migrations.Migration):
                         auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
                     ),
                 ),
-                ("recipient", models.EmailField(max_length=254)),
+                ("recipient", models.EmailField(db_index=True, max_length=254)),
                 ("subject", models.CharField(max_length=200)),
                 ("paragraphs", models.JSONField()),
                 ("button_label", models.CharField(blank=True, max_length=50)),
