@@ -95,15 +95,18 @@ def _append_staff_message(
     account: Account, sender: StaffUser, text: str, attachment_id: int | None
 ) -> Message:
     message = Message(from_staff=True, sender_name=sender.first_name, text=text)
-    _append_message(_lock_thread(account), message, attachment_id)
-    first_unread_message = list_unread_messages(account=account, from_staff=True).earliest("pk")
+    thread = _lock_thread(account)
+    _append_message(thread, message, attachment_id)
+    title = f"Message from {sender.first_name}"
+    if thread.account_unread_count > 1:
+        title += f" ({thread.account_unread_count} unread)"
     create_notification(
         account=account,
         kind=NotificationKind.MESSAGE_RECEIVED,
-        title=f"Message from {sender.first_name}",
+        title=title,
         body=get_message_preview(message),
-        # Consecutive unread messages share one notification, and so one e-mail.
-        key=f"message:{first_unread_message.pk}",
+        # The thread has one inbox entry, so its unread messages share one e-mail.
+        key="thread",
     )
     return message
 

@@ -22,6 +22,8 @@ def _dispatch_batch(notifications: list[Notification]) -> None:
     publish_events(
         events=[(row.account_id, _build_event(row)) for row in notifications if is_visible(row)]
     )
+    # A request that is pending for a replaced entry would post its new text a second time.
+    RelayRequest.objects.filter(notification__in=notifications).delete()
     RelayRequest.objects.bulk_create(
         RelayRequest(notification=notification, device_session_id=device_session.pk)
         for notification in filter(should_alert, notifications)

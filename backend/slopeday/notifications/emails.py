@@ -12,8 +12,6 @@ from slopeday.notifications.models import Notification
 from slopeday.notifications.policies import POLICIES, EmailRule, should_email
 
 UNREAD_EMAIL_DELAY = timedelta(minutes=15)
-# A bulk action updates its keyed notification once per booking; only the last text is e-mailed.
-KEYED_EMAIL_DELAY = timedelta(minutes=1)
 
 
 def get_email_due_time(notification: Notification) -> datetime | None:
@@ -21,10 +19,18 @@ def get_email_due_time(notification: Notification) -> datetime | None:
     if email_rule is EmailRule.NEVER:
         return None
     if email_rule is EmailRule.IF_ENABLED_AND_UNREAD:
-        return notification.created_at + UNREAD_EMAIL_DELAY
-    if notification.key:
-        return notification.created_at + KEYED_EMAIL_DELAY
+        return _get_pending_due_time(notification) or notification.created_at + UNREAD_EMAIL_DELAY
     return notification.created_at
+
+
+def _get_pending_due_time(notification: Notification) -> datetime | None:
+    """Return `email_due_at` of the unread entry that `notification` replaces, if there is one."""
+    if notification.key is None:
+        return None
+    # The lock keeps a worker from queuing the e-mail before this due time is written back.
+    entries = notification.account.notifications.select_for_update()
+    entry = entries.filter(key=notification.key, read_at=None).first()
+    return entry.email_due_at if entry else None
 
 
 def queue_due_emails() -> None:

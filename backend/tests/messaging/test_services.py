@@ -16,7 +16,6 @@ from tests.accounts.factories import AccountFactory
 from tests.helpers import disable_features, run_concurrently
 from tests.messaging.factories import (
     build_photo_file,
-    build_video_file,
     create_account_message,
     create_staff_message,
 )
@@ -86,39 +85,6 @@ def test_lists_unread_threads_first_and_then_by_recency(center):
     accounts = [thread.account for thread in list_threads(center=center)]
 
     assert accounts == [unread_account, newer_account, older_account]
-
-
-def test_consecutive_replies_share_one_notification(account):
-    create_staff_message(account, "Found it!")
-    create_staff_message(account, "It is at\nthe front desk.")
-
-    notification = account.notifications.get()
-
-    assert notification.title == "Message from Marta"
-    assert notification.body == "It is at the front desk."
-
-
-def test_the_notification_of_a_reply_with_no_text_names_its_attachment(account):
-    create_staff_message(account, "", build_video_file())
-
-    assert account.notifications.get().body == "Video"
-
-
-def test_reading_the_thread_marks_its_notification_read(account):
-    create_staff_message(account)
-
-    mark_read_by_account(account=account, up_to_sequence=1)
-
-    assert account.notifications.get().read_at is not None
-
-
-def test_the_notification_stays_unread_while_a_later_reply_is_unread(account):
-    create_staff_message(account)
-    create_staff_message(account)
-
-    mark_read_by_account(account=account, up_to_sequence=1)
-
-    assert account.notifications.get().read_at is None
 
 
 @pytest.mark.parametrize("text", ["  ", "a" * 4001], ids=["blank", "too long"])

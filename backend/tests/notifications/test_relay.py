@@ -35,6 +35,17 @@ def test_each_device_gets_one_request(relay, account):
     assert sorted(list_relayed_tokens(relay)) == ["phone", "tablet"]
 
 
+def test_entry_replaced_before_its_request_is_relayed_once(relay, account):
+    notify_account(account, body="Found it!", key="thread")
+    dispatch_notifications()
+    notify_account(account, body="It is at the front desk.", key="thread")
+
+    run_delivery_tasks()
+
+    [(request, _)] = relay.log
+    assert request.json["notification"]["body"] == "It is at the front desk."
+
+
 def test_nothing_is_queued_without_a_relay(account):
     notify_account(account)
 
