@@ -6,7 +6,7 @@ from io import BytesIO
 import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 
 from slopeday.common.errors import ServiceError
 from slopeday.messaging.models import Attachment
@@ -36,6 +36,12 @@ def read_stored_content():
 
 def build_padded_photo(size_bytes):
     return build_photo_file().read().ljust(size_bytes, b"\0")
+
+
+def build_exif(*entries):
+    """Pack `(tag, type, count, value)` entries, with no check that they are valid."""
+    directory = b"".join(struct.pack("<HHII", *entry) for entry in entries)
+    return b"Exif\0\0II*\0" + struct.pack("<IH", 8, len(entries)) + directory + bytes(4)
 
 
 def build_png_header(side_length):
@@ -71,6 +77,25 @@ def test_stores_a_rotated_photo_upright(api_client):
 
     assert Image.open(BytesIO(read_stored_content())).size == (40, 60)
     assert (attachment["width"], attachment["height"]) == (40, 60)
+
+
+def test_rotates_a_photo_with_a_malformed_exif_tag(api_client):
+    exif = build_exif(
+        (ExifTags.Base.ImageWidth, TiffTags.ASCII, 2, ord("x")),
+        (ExifTags.Base.Orientation, TiffTags.SHORT, 1, ROTATED_90_DEGREES),
+    )
+
+    attachment = upload_content(api_client, build_photo_file((60, 40), exif=exif).read()).json()
+
+    assert (attachment["width"], attachment["height"]) == (40, 60)
+
+
+# Pillow warns about the offset, which lies outside the EXIF data.
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+def test_stores_a_photo_whose_orientation_has_no_value(api_client):
+    exif = build_exif((ExifTags.Base.Orientation, TiffTags.RATIONAL, 1, MEGABYTE))
+
+    assert upload_content(api_client, build_photo_file(exif=exif).read()).status_code == 201
 
 
 def test_removes_the_location(api_client):

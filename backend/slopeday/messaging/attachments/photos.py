@@ -1,10 +1,11 @@
 """Checks a photo by decoding it, and re-encodes it as an upright JPEG with no metadata."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from slopeday.common.errors import ErrorCode, InvalidInputError, TooLargeError
 
@@ -50,4 +51,15 @@ def _decode_image(file: IO[bytes]) -> Image.Image:
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise Image.DecompressionBombError(f"The image has {image.width} x {image.height} pixels.")
     image.thumbnail(MAX_STORED_SIZE, reducing_gap=1.0)
-    return ImageOps.exif_transpose(image)
+    _apply_orientation(image)
+    return image
+
+
+def _apply_orientation(image: Image.Image) -> None:
+    # exif_transpose serializes the other tags, and a malformed one raises an arbitrary exception.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    # IndexError means that the orientation tag has no value, so the photo needs no rotation.
+    with suppress(IndexError):
+        ImageOps.exif_transpose(image, in_place=True)
