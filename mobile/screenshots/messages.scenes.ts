@@ -6,6 +6,7 @@ const route = "/messages";
 
 /** The list scrolls to its end while its first rows are measured. */
 const INITIAL_SCROLL_MS = 1000;
+const GESTURE_STEP_COUNT = 20;
 
 function pressButton(page: Page, name: string) {
   return page.getByRole("button", { name, exact: true }).last().click();
@@ -32,6 +33,19 @@ async function goOffline({ page, changeApp }: SceneContext) {
     .first()
     .waitFor();
   await changeApp(({ gateways }) => gateways.network.setOnline(false));
+}
+
+type TouchPoints = { x: number; y: number }[];
+
+/** Moves one finger per point. `getPoints` receives the gesture's progress, from 0 to 1. */
+async function performGesture(page: Page, getPoints: (progress: number) => TouchPoints) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: getPoints(0) });
+  for (let step = 1; step <= GESTURE_STEP_COUNT; step += 1) {
+    const touchPoints = getPoints(step / GESTURE_STEP_COUNT);
+    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
 /** The browser's player bypasses the in-memory server, so the page records a clip to serve it. */
@@ -133,6 +147,19 @@ defineScenes({
     },
   },
   "photo-viewer": { route, act: ({ page }) => pressButton(page, "Open photo"), readyText: "Share" },
+  "photo-zoomed": {
+    route,
+    act: async ({ page }) => {
+      await pressButton(page, "Open photo");
+      await page.getByRole("button", { name: "Zoom in" }).waitFor();
+      await performGesture(page, (progress) => [
+        { x: 170 - 100 * progress, y: 400 },
+        { x: 220 + 100 * progress, y: 400 },
+      ]);
+      await page.getByRole("button", { name: "Zoom out" }).waitFor();
+      await performGesture(page, (progress) => [{ x: 200, y: 150 + 450 * progress }]);
+    },
+  },
   "video-viewer": {
     route,
     arrange: ({ server }) => server.sockets.sendStaffMessage("Mia’s first parallel turns", "video"),

@@ -54,6 +54,6 @@ function ViewerContent({ attachment }: { attachment?: Attachment | null }): Reac
   return attachment.kind === "video" ? (
     <VideoViewer url={attachment.url} />
   ) : (
-    <PhotoViewer url={attachment.url} />
+    <PhotoViewer photo={attachment} />
   );
 }

@@ -6,6 +6,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
 import { IconButton } from "@/components/ui/icon-button";
+import type { Attachment } from "@/types/api";
 
 import { RemotePhoto } from "../remote-photo";
 import { usePhotoLoad } from "../use-photo-load";
@@ -13,9 +14,10 @@ import { MediaError } from "./media-error";
 import { MediaSpinner } from "./media-spinner";
 import { useZoom } from "./use-zoom";
 
-export function PhotoViewer({ url }: { url: string }): ReactElement {
+export function PhotoViewer({ photo }: { photo: Attachment }): ReactElement {
+  const { url, width, height } = photo;
   const [status, setStatus] = usePhotoLoad();
-  const zoom = useZoom();
+  const zoom = useZoom(width && height ? width / height : 1);
   if (status === "failed") {
     return <MediaError kind="photo" onRetry={() => setStatus("loading")} />;
   }

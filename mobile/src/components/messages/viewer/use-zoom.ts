@@ -3,7 +3,6 @@ import type { LayoutChangeEvent, ViewStyle } from "react-native";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 import {
   type AnimatedStyle,
-  clamp,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -12,8 +11,16 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { createTiming } from "@/theme/motion";
 
+import {
+  clampTransform,
+  INITIAL_TRANSFORM,
+  MIN_SCALE,
+  type Point,
+  scaleTransform,
+  type Size,
+} from "./zoom-transform";
+
 const TOGGLED_SCALE = 2.5;
-const MAX_SCALE = 5;
 
 interface Zoom {
   gesture: ComposedGesture;
@@ -23,38 +30,30 @@ interface Zoom {
   handleLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Pinch, drag and double-tap zoom for content that fills the view whose layout it is given. */
-export function useZoom(): Zoom {
+/** Pinch, drag and double-tap zoom for a photo that fits the view whose layout it is given. */
+export function useZoom(aspectRatio: number): Zoom {
   const [isZoomed, setIsZoomed] = useState(false);
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const scale = useSharedValue(1);
-  // In unscaled points, so that a change of scale keeps the view's center on the same spot.
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
+  const [view, setView] = useState<Size>({ width: 0, height: 0 });
+  const transform = useSharedValue(INITIAL_TRANSFORM);
+  const layout = { view, aspectRatio };
 
-  const clampOffset = (offset: number, length: number): number => {
-    "worklet";
-    const maxOffset = (length * (1 - 1 / scale.get())) / 2;
-    return clamp(offset, -maxOffset, maxOffset);
-  };
-
-  const toggleZoom = (): void => {
-    const timing = createTiming("base");
-    scale.set(withTiming(isZoomed ? 1 : TOGGLED_SCALE, timing));
-    offsetX.set(withTiming(0, timing));
-    offsetY.set(withTiming(0, timing));
+  const toggleZoomAt = (focalPoint: Point): void => {
+    const scale = isZoomed ? MIN_SCALE : TOGGLED_SCALE;
+    const target = scaleTransform(transform.get(), scale, focalPoint, layout);
+    transform.set(withTiming(target, createTiming("base")));
     setIsZoomed(!isZoomed);
   };
 
   const gesture = Gesture.Simultaneous(
     Gesture.Pinch()
-      .onChange(({ scaleChange }) => {
+      .onChange(({ scaleChange, focalX: x, focalY: y }) => {
         "worklet";
-        scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+        const current = transform.get();
+        transform.set(scaleTransform(current, current.scale * scaleChange, { x, y }, layout));
       })
       .onEnd(() => {
         "worklet";
-        scheduleOnRN(setIsZoomed, scale.get() > 1);
+        scheduleOnRN(setIsZoomed, transform.get().scale > MIN_SCALE);
       }),
     // Disabled at normal size, where a drag belongs to the system's back gesture.
     Gesture.Pan()
@@ -62,26 +61,22 @@ export function useZoom(): Zoom {
       .averageTouches(true)
       .onChange(({ changeX, changeY }) => {
         "worklet";
-        offsetX.set(clampOffset(offsetX.get() + changeX / scale.get(), width));
-        offsetY.set(clampOffset(offsetY.get() + changeY / scale.get(), height));
+        const { scale, x, y } = transform.get();
+        transform.set(clampTransform({ scale, x: x + changeX, y: y + changeY }, layout));
       }),
-    Gesture.Tap().numberOfTaps(2).maxDistance(20).runOnJS(true).onStart(toggleZoom),
+    Gesture.Tap().numberOfTaps(2).maxDistance(20).runOnJS(true).onStart(toggleZoomAt),
   );
 
-  const style = useAnimatedStyle(() => ({
-    flex: 1,
-    transform: [
-      { scale: scale.get() },
-      { translateX: clampOffset(offsetX.get(), width) },
-      { translateY: clampOffset(offsetY.get(), height) },
-    ],
-  }));
+  const style = useAnimatedStyle(() => {
+    const { scale, x, y } = transform.get();
+    return { flex: 1, transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
 
   return {
     gesture,
     style,
     isZoomed,
-    toggleZoom,
-    handleLayout: ({ nativeEvent }) => setSize(nativeEvent.layout),
+    toggleZoom: () => toggleZoomAt({ x: view.width / 2, y: view.height / 2 }),
+    handleLayout: ({ nativeEvent }) => setView(nativeEvent.layout),
   };
 }
