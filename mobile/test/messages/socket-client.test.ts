@@ -1,6 +1,7 @@
 import { focusManager } from "@tanstack/react-query";
 
 import { REQUEST_TIMEOUT_MS } from "@/services/api/send-request";
+import { THREAD_QUERY_KEY } from "@/services/messaging/thread-pages";
 import { PING_INTERVAL_MS } from "@/services/socket/connection";
 
 import { getAccount } from "../../dev/server/state/server-state";
@@ -121,4 +122,14 @@ test("a deactivated account is signed out", async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(chat.services.stores.session.getState().status).toBe("inactive");
+});
+
+test("an event that follows the sign-out is not cached for the next account", async () => {
+  const chat = await startChat();
+  await chat.services.session.signOut();
+
+  chat.server.sockets.sendStaffMessage("Private reply");
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(chat.services.queryClient.getQueryData(THREAD_QUERY_KEY)).toBeUndefined();
 });

@@ -1,8 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
+import { MAX_BACKOFF_MS } from "@/services/socket/backoff";
+
 import { cancelBooking } from "../../dev/server/lessons/cancel-booking";
 import { bookingIds } from "../../dev/server/lessons/sample-bookings";
+import { setAppState } from "../helpers/device";
 import { renderApp } from "../helpers/render-app";
+import { actAndFlush, advanceTime } from "../helpers/time";
 import { getDeliveredTitles, renderWithPermission, sendLiveNotification } from "./helpers";
 
 test("an event raises the bell's count and shows a system notification", async () => {
@@ -59,6 +63,25 @@ test("a message shows no system notification while the thread is open", async ()
   await sendLiveNotification(app, { kind: "message_received" });
 
   expect(getDeliveredTitles(app)).toEqual([]);
+});
+
+test("a message shows a system notification after the phone was locked on the thread", async () => {
+  const app = await renderWithPermission({ url: "/messages" });
+  await actAndFlush(() => setAppState("background"));
+
+  await sendLiveNotification(app, { kind: "message_received", title: "Message from Marta" });
+
+  expect(getDeliveredTitles(app)).toEqual(["Message from Marta"]);
+});
+
+test("a cancellation during a socket failure updates the open lesson on reconnect", async () => {
+  const app = await renderWithPermission({ url: `/lesson/${bookingIds.annaLater}` });
+  await actAndFlush(() => app.server.sockets.closeSockets());
+  cancelBooking(app.server.state, bookingIds.annaLater, "center", "Avalanche warning");
+
+  await advanceTime(MAX_BACKOFF_MS);
+
+  expect(screen.getByText(/Avalanche warning/)).toBeOnTheScreen();
 });
 
 test("without permission an event appears in the app", async () => {

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createServices } from "@/services/services";
+import { MAX_BACKOFF_MS } from "@/services/socket/backoff";
 
 import { cancelBooking } from "../../dev/server/lessons/cancel-booking";
 import { bookingIds } from "../../dev/server/lessons/sample-bookings";
@@ -11,7 +12,6 @@ import { actAndFlush, advanceTime } from "../helpers/time";
 import { getReminderTimes, renderWithPermission, sendLiveNotification } from "./helpers";
 
 const { miaTomorrow } = bookingIds;
-const MAX_RECONNECT_DELAY_MS = 10_000;
 
 function cancelAsCenter({ server }: MemoryApp) {
   cancelBooking(server.state, miaTomorrow, "center", "Wind");
@@ -69,7 +69,7 @@ test("a socket reconnect refreshes the reminders", async () => {
   cancelAsCenter(app);
 
   await actAndFlush(() => app.server.sockets.closeSockets());
-  await advanceTime(MAX_RECONNECT_DELAY_MS);
+  await advanceTime(MAX_BACKOFF_MS);
 
   expect(getReminderTimes(app, miaTomorrow)).toEqual([]);
 });

@@ -2,12 +2,14 @@ import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { showToast } from "@/components/ui/toast";
+import { useIsForeground } from "@/hooks/use-is-foreground";
 import { usePushPermissionStatus } from "@/hooks/use-push-permission";
-import { useInvalidate } from "@/hooks/use-refresh";
+import { useInvalidate, useRefresh } from "@/hooks/use-refresh";
 import { useIsRelayed } from "@/hooks/use-reminders";
 import { useServices } from "@/hooks/use-services";
 import { queryRoots } from "@/services/cache/query-roots";
 import { AFFECTED_QUERY_ROOTS } from "@/services/notifications/affected-query-roots";
+import type { SocketStatus } from "@/services/socket/socket-client";
 import type { NotificationKind, NotificationNewEvent } from "@/types/api";
 
 /** The screens that show an event themselves: the Booked sheet and the thread. */
@@ -21,6 +23,8 @@ const SILENT_PATHNAMES: Partial<Record<NotificationKind, string[]>> = {
 export function useLiveNotifications(): void {
   const { gateways, socket } = useServices();
   const invalidate = useInvalidate();
+  const refresh = useRefresh();
+  const isForeground = useIsForeground();
   const permissionStatus = usePushPermissionStatus();
   const isRelayed = useIsRelayed();
   const pathname = usePathname();
@@ -28,7 +32,8 @@ export function useLiveNotifications(): void {
   const handleEvent = useEffectEvent(({ notification, shouldAlert }: NotificationNewEvent) => {
     const { id, kind, title, body } = notification;
     void invalidate(queryRoots.notifications, ...AFFECTED_QUERY_ROOTS[kind]);
-    if (!shouldAlert || SILENT_PATHNAMES[kind]?.includes(pathname)) {
+    const isOnScreen = isForeground && SILENT_PATHNAMES[kind]?.includes(pathname);
+    if (!shouldAlert || isOnScreen) {
       return;
     }
     if (permissionStatus !== "granted") {
@@ -38,11 +43,14 @@ export function useLiveNotifications(): void {
     }
   });
 
-  // Events are not replayed after a disconnect.
-  const handleConnect = useEffectEvent(() => {
-    void invalidate(queryRoots.notifications, queryRoots.reminders);
-  });
+  // Events are not replayed. Unlike the return of the network or the app, the end of a socket
+  // failure makes no query refetch by itself, and the missed events can concern any of them.
+  const handleConnect = useEffectEvent((previousStatus: SocketStatus) =>
+    previousStatus === "failed"
+      ? refresh()
+      : invalidate(queryRoots.notifications, queryRoots.reminders),
+  );
 
   useEffect(() => socket.subscribe("notification.new", (event) => handleEvent(event)), [socket]);
-  useEffect(() => socket.subscribeToConnect(() => handleConnect()), [socket]);
+  useEffect(() => socket.subscribeToConnect((status) => void handleConnect(status)), [socket]);
 }

@@ -12,8 +12,15 @@ export type ThreadPages = InfiniteData<MessagePage, string | null>;
 
 const EMPTY_THREAD: ThreadPages = { pages: [{ results: [], next: null }], pageParams: [null] };
 
-export function getNewestSequence(thread: ThreadPages | undefined): number {
+function getNewestSequence(thread: ThreadPages | undefined): number {
   return thread?.pages[0]?.results[0]?.sequence ?? 0;
+}
+
+/** True when a message is missing that no older page will supply. */
+export function hasSequenceGap(thread: ThreadPages = EMPTY_THREAD): boolean {
+  const messages = thread.pages.flatMap(({ results }) => results);
+  const oldestSequence = (thread.pages.at(-1)?.next && messages.at(-1)?.sequence) || 1;
+  return getNewestSequence(thread) - oldestSequence >= messages.length;
 }
 
 /** Ignores a message that is not the newest: the thread has it, or the gap causes a refetch. */

@@ -11,7 +11,7 @@ import {
   appendMessage,
   applyReadEvent,
   containsClientId,
-  getNewestSequence,
+  hasSequenceGap,
   THREAD_QUERY_KEY,
   type ThreadPages,
   UNREAD_QUERY_KEY,
@@ -36,9 +36,12 @@ export function startThreadSync(
   }
 
   function addMessage(message: Message): void {
-    const hasGap = message.sequence > getNewestSequence(getThread()) + 1;
     updateQuery<ThreadPages>(THREAD_QUERY_KEY, (thread) => appendMessage(thread, message));
-    if (hasGap) {
+    fetchMissingMessages();
+  }
+
+  function fetchMissingMessages(): void {
+    if (hasSequenceGap(getThread())) {
       void refetchMessages();
     }
   }
@@ -67,6 +70,8 @@ export function startThreadSync(
 
   return combineCleanups([
     socket.subscribeToConnect(refetchMessages),
+    // Repeats the refetch for a gap if the first one failed.
+    socket.subscribe("pong", fetchMissingMessages),
     socket.subscribe("message.ack", ({ message }) => addMessage(message)),
     socket.subscribe("message.new", (event) => {
       setUnreadCount(event);

@@ -26,6 +26,6 @@ export const AFFECTED_QUERY_ROOTS: Record<NotificationKind, QueryRoot[]> = {
   invoice_issued: [queryRoots.invoices, queryRoots.punchCards, queryRoots.rentalCards],
   invoice_overdue: [queryRoots.invoices],
   payment_received: [queryRoots.invoices],
-  // The thread has its own socket event.
-  message_received: [],
+  // The thread's own event is delivered at most once, and no gap reveals the loss of the last one.
+  message_received: [queryRoots.messages],
 };

@@ -1,6 +1,7 @@
 import { focusManager } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand";
 
+import { combineCleanups } from "@/lib/cleanups";
 import { createEmitter } from "@/lib/emitter";
 
 import { invalidateRoots } from "../cache/query-client";
@@ -31,11 +32,11 @@ export interface SocketClient {
     listener: (event: EventOfType<Type>) => void,
   ): () => void;
   /** The server replays no event, so a subscriber refetches its data on every connect. */
-  subscribeToConnect(listener: () => void): () => void;
+  subscribeToConnect(listener: (previousStatus: SocketStatus) => void): () => void;
 }
 
 export function createSocketClient(core: CoreServices): SocketClient {
-  const { gateways, credentials, session, queryClient } = core;
+  const { gateways, credentials, session, stores, queryClient } = core;
   const store = createStore<{ status: SocketStatus }>(() => ({ status: "closed" }));
   const events = createEmitter<ServerEvent>();
   let connection: Connection | null = null;
@@ -122,11 +123,14 @@ export function createSocketClient(core: CoreServices): SocketClient {
         reconnectNow();
       }
     });
-    return () => {
-      unsubscribeFromNetwork();
-      unsubscribeFromFocus();
-      disconnect("closed");
-    };
+    const closeSocket = (): void => disconnect("closed");
+    return combineCleanups([
+      unsubscribeFromNetwork,
+      unsubscribeFromFocus,
+      // An event between the sign-out's erasure and React's cleanup would reach the next account.
+      stores.session.subscribe(({ status }) => status !== "signedIn" && closeSocket()),
+      closeSocket,
+    ]);
   }
 
   return {
@@ -136,6 +140,8 @@ export function createSocketClient(core: CoreServices): SocketClient {
     subscribe: (type, listener) =>
       events.subscribe((event) => hasEventType(event, type) && listener(event)),
     subscribeToConnect: (listener) =>
-      store.subscribe(({ status }) => status === "connected" && listener()),
+      store.subscribe(
+        ({ status }, previous) => status === "connected" && listener(previous.status),
+      ),
   };
 }
