@@ -1,3 +1,4 @@
+import gc
 import os
 
 from django.core.management import call_command
@@ -14,3 +15,5 @@ control_socket_disable = True
 def on_starting(server: object) -> None:
     # The checks also import every view, so the workers share that memory and start warm.
     call_command("check", deploy=True, fail_level="WARNING")
+    # A full collection in a worker would otherwise visit, and so copy, all of that memory.
+    gc.freeze()

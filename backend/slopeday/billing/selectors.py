@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from django.db.models import QuerySet
+from django.db.models import Prefetch, QuerySet
 from stdnum import iban
 
 from slopeday.accounts.models import Account, Student
@@ -30,7 +30,12 @@ def get_account_punch_cards(*, account: Account) -> QuerySet[PunchCard]:
 
 
 def get_account_invoices(*, account: Account) -> QuerySet[Invoice]:
-    return account.invoices.prefetch_related("lines", "credit_notes", "payments")
+    # Without `to_attr`, Django builds three querysets for each invoice.
+    return account.invoices.prefetch_related(
+        Prefetch("lines", to_attr="line_list"),
+        Prefetch("credit_notes", to_attr="credit_note_list"),
+        Prefetch("payments", to_attr="payment_list"),
+    )
 
 
 def get_payment_details(*, invoice: Invoice, center: Center) -> PaymentDetails | None:

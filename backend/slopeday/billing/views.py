@@ -89,5 +89,5 @@ class InvoicePdfView(AccountAPIView):
         operation_id="getInvoicePdf", responses={(200, "application/pdf"): OpenApiTypes.BINARY}
     )
     def get(self, request: Request, id: int) -> HttpResponse:
-        invoice = get_object_or_404(get_account_invoices(account=self.account), pk=id)
+        invoice = get_object_or_404(self.account.invoices, pk=id)
         return build_pdf_response(invoice=invoice)

@@ -4,6 +4,7 @@ from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from slopeday.common.row_serializer import RowSerializer
 from slopeday.common.serializers import CenterDateTimeField, IdField
 from slopeday.messaging.models import Attachment, AttachmentKind, Message
 
@@ -43,7 +44,7 @@ class AttachmentSerializer(serializers.Serializer[Attachment]):
     height = serializers.IntegerField(allow_null=True, help_text="Null for a video.")
 
 
-class MessageSerializer(serializers.Serializer[Message]):
+class MessageSerializer(RowSerializer[Message]):
     id = IdField()
     accountId = IdField(source="account_id")
     clientId = serializers.CharField(source="client_id", allow_null=True)

@@ -4,12 +4,13 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from slopeday.accounts.models import Account
+from slopeday.common.row_serializer import RowSerializer
 from slopeday.common.serializers import CenterDateTimeField, ConstantField, IdField
 from slopeday.notifications.models import Notification, NotificationCategory, NotificationKind
 from slopeday.notifications.policies import POLICIES
 
 
-class NotificationSerializer(serializers.Serializer[Notification]):
+class NotificationSerializer(RowSerializer[Notification]):
     id = IdField()
     accountId = IdField(source="account_id")
     kind = serializers.ChoiceField(NotificationKind.choices)

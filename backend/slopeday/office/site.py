@@ -66,7 +66,7 @@ class OfficeSite(UnfoldAdminSite):
             {
                 "item": item,
                 "is_current": request.path.startswith(item.url),
-                "count": item.get_badge_count(center) if center and item.get_badge_count else 0,
+                "badge": item.format_badge(center),
             }
             for item in self._list_navigation_items(request)
         ]

@@ -147,6 +147,23 @@ def test_marks_a_slot_that_the_student_waits_for(student):
     assert (row["waitlistEntryId"], row["waitlistState"]) == (str(entry.pk), "Waiting")
 
 
+@pytest.mark.parametrize(
+    ("query", "expected_dates"),
+    [
+        ({}, ["2027-03-13", "2027-04-09"]),
+        ({"to": "2027-04-10"}, ["2027-03-13", "2027-04-09", "2027-04-10"]),
+    ],
+)
+def test_days_span_four_weeks_from_the_first_slot_unless_to_is_given(
+    student, center, query, expected_dates
+):
+    SlotFactory(center=center, start=START + 60 * DAY)
+    SlotFactory(center=center, start=START + 87 * DAY)
+    SlotFactory(center=center, start=START + 88 * DAY)
+
+    assert [day["date"] for day in get_json(student, "/slots/days", **query)] == expected_dates
+
+
 def test_counts_open_slots_by_local_date(student, center):
     SlotFactory.create_batch(2, center=center, start=START)
     SlotFactory(center=center, start=datetime.fromisoformat("2027-01-12T00:30+01:00"))

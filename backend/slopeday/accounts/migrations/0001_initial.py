@@ -142,7 +142,7 @@ class Migration(migrations.Migration):
                         auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
                     ),
                 ),
-                ("first_name", models.CharField(max_length=60)),
+                ("first_name", models.CharField(db_index=True, max_length=60)),
                 (
                     "birth_year",
                     models.PositiveSmallIntegerField(

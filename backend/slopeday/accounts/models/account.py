@@ -36,7 +36,7 @@ class Account(EmailUser):
 
 class Student(models.Model):
     account = models.ForeignKey(Account, models.PROTECT, related_name="students")
-    first_name = models.CharField(max_length=60)
+    first_name = models.CharField(max_length=60, db_index=True)
     birth_year = models.PositiveSmallIntegerField(
         null=True, blank=True, validators=[MinValueValidator(1900), MaxValueValidator(2100)]
     )

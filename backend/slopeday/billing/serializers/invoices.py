@@ -7,10 +7,11 @@ from rest_framework import serializers
 from slopeday.billing.models import CreditNote, Invoice, InvoiceLine, InvoiceStatus, Payment
 from slopeday.billing.selectors import PaymentDetails, get_payment_details
 from slopeday.common.money import get_currency_exponent
+from slopeday.common.row_serializer import RowSerializer
 from slopeday.common.serializers import IdField
 
 
-class InvoiceLineSerializer(serializers.Serializer[InvoiceLine]):
+class InvoiceLineSerializer(RowSerializer[InvoiceLine]):
     id = IdField()
     text = serializers.CharField()
     detail = serializers.CharField()
@@ -18,7 +19,7 @@ class InvoiceLineSerializer(serializers.Serializer[InvoiceLine]):
     creditNoteId = IdField(source="credit_note_id", allow_null=True)
 
 
-class CreditNoteSerializer(serializers.Serializer[CreditNote]):
+class CreditNoteSerializer(RowSerializer[CreditNote]):
     id = IdField()
     number = serializers.CharField()
     issuedOn = serializers.DateField(source="issued_on")
@@ -42,7 +43,7 @@ class PaymentDetailsSerializer(serializers.Serializer[PaymentDetails]):
     instructions = serializers.CharField()
 
 
-class InvoiceSerializer(serializers.Serializer[Invoice]):
+class InvoiceSerializer(RowSerializer[Invoice]):
     id = IdField()
     accountId = IdField(source="account_id")
     number = serializers.CharField()
@@ -57,9 +58,9 @@ class InvoiceSerializer(serializers.Serializer[Invoice]):
     dueCents = serializers.IntegerField(source="due_cents")
     refundDueCents = serializers.IntegerField(source="refund_due_cents")
     pdfUrl = serializers.SerializerMethodField("get_pdf_url")
-    lines = InvoiceLineSerializer(many=True)
-    creditNotes = CreditNoteSerializer(source="credit_notes", many=True)
-    payments = PaymentSerializer(many=True)
+    lines = InvoiceLineSerializer(source="line_list", many=True)
+    creditNotes = CreditNoteSerializer(source="credit_note_list", many=True)
+    payments = PaymentSerializer(source="payment_list", many=True)
     paymentDetails = serializers.SerializerMethodField("get_payment_details")
 
     @extend_schema_field(serializers.ChoiceField(InvoiceStatus.choices))

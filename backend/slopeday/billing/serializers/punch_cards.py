@@ -7,10 +7,11 @@ from slopeday.billing.models import (
     PunchCard,
     PunchCardState,
 )
+from slopeday.common.row_serializer import RowSerializer
 from slopeday.common.serializers import CenterDateTimeField, IdField
 
 
-class PunchCardSerializer(serializers.Serializer[PunchCard]):
+class PunchCardSerializer(RowSerializer[PunchCard]):
     id = IdField()
     studentId = IdField(source="student_id")
     name = serializers.CharField()
@@ -29,7 +30,7 @@ class PunchCardSerializer(serializers.Serializer[PunchCard]):
         return punch_card.get_state(self.context["center"].get_local_date())
 
 
-class CreditTransactionSerializer(serializers.Serializer[CreditTransaction]):
+class CreditTransactionSerializer(RowSerializer[CreditTransaction]):
     id = IdField()
     kind = serializers.ChoiceField(CreditTransactionKind.choices)
     creditsDelta = serializers.IntegerField(

@@ -12,6 +12,7 @@ from slopeday.lessons.models import Slot
 
 # `Slot.free_seat_count > 0` without a subtraction, which overflows MySQL's unsigned columns.
 HAS_FREE_SEAT = Q(capacity__gt=F("booked") + F("held") + F("waiting"))
+DEFAULT_DAY_SPAN = timedelta(weeks=4)
 
 
 @dataclass(frozen=True)
@@ -35,9 +36,18 @@ def list_slots(center: Center, slot_filter: SlotFilter) -> QuerySet[Slot]:
 
 
 def count_slots_by_day(center: Center, slot_filter: SlotFilter) -> list[SlotDay]:
-    # Grouping by local date in SQL would need MySQL's zone tables.
-    counts_by_start = _filter_slots(center, slot_filter).values_list("start").annotate(Count("pk"))
+    """Without `to_date`, cover DEFAULT_DAY_SPAN from the first date that has a matching slot."""
+    slots = _filter_slots(center, slot_filter)
     zone = center.zone
+    if slot_filter.to_date is None:
+        first_start = slots.order_by("start").values_list("start", flat=True).first()
+        if first_start is None:
+            return []
+        end_date = first_start.astimezone(zone).date() + DEFAULT_DAY_SPAN
+        slots = slots.filter(start__lt=center.get_day_start(end_date))
+
+    # Grouping by local date in SQL would need MySQL's zone tables.
+    counts_by_start = slots.values_list("start").annotate(Count("pk"))
     counts_by_date: Counter[date] = Counter()
     for start, slot_count in counts_by_start:
         counts_by_date[start.astimezone(zone).date()] += slot_count

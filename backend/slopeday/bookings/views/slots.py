@@ -43,6 +43,6 @@ class SlotDayListView(SlotSearchView):
         responses=SlotDaySerializer(many=True),
     )
     def get(self, request: Request) -> Response:
-        """The local dates that have matching slots."""
+        """The local dates that have matching slots. Without `to`, four weeks from the first."""
         days = count_slots_by_day(self.center, self.parse_slot_filter())
         return self.build_response(SlotDaySerializer, days)

@@ -1,7 +1,9 @@
 from collections.abc import Mapping
 from typing import Any
 
+from django import forms
 from django.contrib import admin
+from django.contrib.admin.views.main import PAGE_VAR
 from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.urls import URLPattern, path
@@ -10,6 +12,8 @@ from unfold.admin import ModelAdmin
 
 from slopeday.office.base.filters import CenterRelatedFilter
 from slopeday.office.base.links import HeaderButton
+from slopeday.office.base.pagination import MAX_PAGE_NUMBER, LookaheadPaginator
+from slopeday.office.base.query_values import parse_query_value
 from slopeday.office.base.scoping import filter_by_center, get_center
 from slopeday.office.base.search import filter_by_search
 
@@ -32,6 +36,7 @@ class CenterModelAdmin(ModelAdmin):
     empty_message: str
     list_pages: Mapping[str, type[View]] = {}
     object_pages: Mapping[str, type[View]] = {}
+    paginator_class = LookaheadPaginator
 
     change_list_template = "office/list.html"
     empty_value_display = "–"
@@ -46,6 +51,18 @@ class CenterModelAdmin(ModelAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return filter_by_center(super().get_queryset(request), get_center(request))
+
+    def get_paginator(
+        self,
+        request: HttpRequest,
+        queryset: QuerySet[Any],
+        per_page: int,
+        *args: Any,
+        **kwargs: Any,
+    ) -> LookaheadPaginator:
+        page_field = forms.IntegerField(min_value=1, max_value=MAX_PAGE_NUMBER)
+        page_number = parse_query_value(page_field, request.GET.get(PAGE_VAR)) or 1
+        return self.paginator_class(queryset, per_page, page_number)
 
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[Any], search_term: str

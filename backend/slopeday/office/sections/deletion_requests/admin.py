@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from django.contrib import admin
+from django.db.models import QuerySet
 from django.utils.html import format_html
 from django.utils.timezone import localdate
 
@@ -55,9 +56,9 @@ class DeletionRequestAdmin(CenterModelAdmin):
         return format_html('<a class="button" href="{}">Review</a>', url)
 
 
-def count_open_deletion_requests(center: Center) -> int:
+def list_open_deletion_requests(center: Center) -> QuerySet[DeletionRequest]:
     requests = DeletionRequest.objects.filter(state=DeletionRequestState.OPEN)
-    return requests.filter(account__center=center).count()
+    return requests.filter(account__center=center)
 
 
 office_site.register_navigation_item(
@@ -67,6 +68,6 @@ office_site.register_navigation_item(
         "deletion_deletionrequest_changelist",
         NavigationGroup.CUSTOMERS,
         30,
-        count_open_deletion_requests,
+        list_open_deletion_requests,
     )
 )

@@ -3,12 +3,17 @@ from django.utils import timezone
 
 from slopeday.accounts.models import Account
 from slopeday.bookings.models import Booking, BookingState
-from slopeday.deletion.models import DeletionRequestState
+from slopeday.deletion.models import DeletionRequest, DeletionRequestState
+
+# A subquery, because after a join MySQL sorts a whole list instead of reading it from an index.
+ERASED_ACCOUNT_IDS = DeletionRequest.objects.filter(state=DeletionRequestState.DONE).values(
+    "account"
+)
 
 
 def list_unerased_accounts() -> QuerySet[Account]:
     """An erased account's row stays for its invoices, but staff can no longer open it."""
-    return Account.objects.exclude(deletion_request__state=DeletionRequestState.DONE)
+    return Account.objects.exclude(pk__in=ERASED_ACCOUNT_IDS)
 
 
 def list_upcoming_bookings(*, account: Account) -> QuerySet[Booking]:

@@ -1,4 +1,5 @@
 from django.contrib import admin
+from django.db.models import QuerySet
 from django.template.loader import render_to_string
 
 from slopeday.centers.models import Center
@@ -33,8 +34,8 @@ class ThreadAdmin(CenterModelAdmin):
         return render_to_string("office/inbox/row.html", {"thread": thread, "preview": preview})
 
 
-def count_unread_threads(center: Center) -> int:
-    return center.threads.filter(is_unread_by_staff=True).count()
+def list_unread_threads(center: Center) -> QuerySet[Thread]:
+    return center.threads.filter(is_unread_by_staff=True)
 
 
 office_site.register_page("inbox/files/<int:pk>/", views.AttachmentView, name="attachment")
@@ -45,6 +46,6 @@ office_site.register_navigation_item(
         "messaging_thread_changelist",
         NavigationGroup.DESK,
         20,
-        count_unread_threads,
+        list_unread_threads,
     )
 )

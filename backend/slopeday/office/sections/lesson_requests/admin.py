@@ -11,7 +11,7 @@ from slopeday.office.base.filters import ConditionFilter
 from slopeday.office.base.model_admin import CenterModelAdmin
 from slopeday.office.base.navigation import NavigationGroup, NavigationItem
 from slopeday.office.sections.lesson_requests import answer_views, display
-from slopeday.office.sections.lesson_requests.selectors import count_pending_requests
+from slopeday.office.sections.lesson_requests.selectors import list_pending_requests
 from slopeday.office.sections.lesson_requests.views import RequestDetailView
 from slopeday.office.sections.roster.selectors import HAS_UNERASED_STUDENT
 from slopeday.office.site import office_site
@@ -75,6 +75,6 @@ office_site.register_navigation_item(
         "bookings_lessonrequest_changelist",
         NavigationGroup.LESSONS,
         30,
-        count_pending_requests,
+        list_pending_requests,
     )
 )

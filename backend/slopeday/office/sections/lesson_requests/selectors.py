@@ -2,7 +2,7 @@ from datetime import date
 from functools import reduce
 from operator import or_
 
-from django.db.models import F, IntegerField
+from django.db.models import F, IntegerField, QuerySet
 from django.db.models.functions import Abs, Cast
 
 from slopeday.bookings.models import LessonRequest, LessonRequestState
@@ -14,9 +14,9 @@ MAX_MATCH_COUNT = 30
 MAX_ALTERNATIVE_COUNT = 5
 
 
-def count_pending_requests(center: Center) -> int:
+def list_pending_requests(center: Center) -> QuerySet[LessonRequest]:
     pending_requests = LessonRequest.objects.filter(state=LessonRequestState.PENDING)
-    return pending_requests.filter(student__account__center=center).count()
+    return pending_requests.filter(student__account__center=center)
 
 
 def list_preferred_dates(lesson_request: LessonRequest) -> list[date]:

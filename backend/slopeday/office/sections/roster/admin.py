@@ -9,9 +9,12 @@ from slopeday.office.base.display import render_two_lines
 from slopeday.office.base.filters import ConditionFilter
 from slopeday.office.base.model_admin import CenterModelAdmin
 from slopeday.office.base.navigation import NavigationGroup, NavigationItem
+from slopeday.office.base.pagination import RelatedOrderPaginator
+from slopeday.office.base.scoping import get_center
 from slopeday.office.sections.roster.booking_views import BookingRedirectView
 from slopeday.office.sections.roster.cancellation_views import BookingCancelView, WaitlistRemoveView
 from slopeday.office.sections.roster.display import format_charge, render_booking_badge
+from slopeday.office.sections.roster.search import BOOKING_SEARCH_FIELDS, search_bookings
 from slopeday.office.sections.roster.selectors import HAS_UNERASED_STUDENT
 from slopeday.office.sections.slots.display import format_slot_time
 from slopeday.office.site import office_site
@@ -40,17 +43,18 @@ class BookingAdmin(CenterModelAdmin):
     object_pages = {"change": BookingRedirectView, "cancel": BookingCancelView}
     list_display = ["render_student", "render_lesson", "format_charge", "render_state"]
     list_filter = [BookingStatusFilter]
+    paginator_class = RelatedOrderPaginator
     list_select_related = ["student__account", "slot__center"]
-    search_fields = [
-        "student__first_name",
-        "student__account__name",
-        "student__account__email",
-        "slot__title",
-    ]
+    search_fields = BOOKING_SEARCH_FIELDS
     search_help_text = "Search by student, family or lesson"
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Booking]:
         return super().get_queryset(request).filter(HAS_UNERASED_STUDENT)
+
+    def get_search_results(
+        self, request: HttpRequest, queryset: QuerySet[Booking], search_term: str
+    ) -> tuple[QuerySet[Booking], bool]:
+        return search_bookings(get_center(request), queryset, search_term), False
 
     def get_ordering(self, request: HttpRequest) -> tuple[str, ...]:
         is_upcoming = request.GET.get("status") == "upcoming"

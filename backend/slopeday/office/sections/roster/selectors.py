@@ -1,11 +1,11 @@
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Q, QuerySet
 
 from slopeday.bookings.models import ACTIVE_WAITLIST_STATES, Booking, WaitlistEntry
 from slopeday.bookings.selectors.waitlist import list_active_entries
 from slopeday.lessons.models import Slot
-from slopeday.office.sections.families.selectors import list_unerased_accounts
+from slopeday.office.sections.families.selectors import ERASED_ACCOUNT_IDS
 
-HAS_UNERASED_STUDENT = Exists(list_unerased_accounts().filter(pk=OuterRef("student__account")))
+HAS_UNERASED_STUDENT = ~Q(student__account__in=ERASED_ACCOUNT_IDS)
 
 
 def list_roster_bookings(slot: Slot) -> QuerySet[Booking]:

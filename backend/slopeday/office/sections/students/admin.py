@@ -35,7 +35,7 @@ class StudentAdmin(CenterModelAdmin):
     list_display = ["first_name", "render_family", "birth_year", "level"]
     list_filter = ["level"]
     list_select_related = ["account", "level"]
-    ordering = ["first_name"]
+    ordering = ["first_name", "pk"]
     search_fields = ["first_name", "account__name", "account__email"]
     search_help_text = "Search by student or family"
 

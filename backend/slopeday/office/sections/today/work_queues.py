@@ -6,9 +6,9 @@ from slopeday.centers.models import Center
 from slopeday.deletion.models import DeletionRequest
 from slopeday.messaging.models import Thread
 from slopeday.office.base.links import get_list_url
-from slopeday.office.sections.deletion_requests.admin import count_open_deletion_requests
-from slopeday.office.sections.inbox.admin import count_unread_threads
-from slopeday.office.sections.lesson_requests.selectors import count_pending_requests
+from slopeday.office.sections.deletion_requests.admin import list_open_deletion_requests
+from slopeday.office.sections.inbox.admin import list_unread_threads
+from slopeday.office.sections.lesson_requests.selectors import list_pending_requests
 
 
 @dataclass(frozen=True)
@@ -28,10 +28,13 @@ def list_work_queues(center: Center) -> list[WorkQueue]:
             "Pending requests",
             "pending_actions",
             get_list_url(LessonRequest),
-            count_pending_requests(center),
+            list_pending_requests(center).count(),
         ),
         WorkQueue(
-            "Unread messages", "chat_bubble", get_list_url(Thread), count_unread_threads(center)
+            "Unread messages",
+            "chat_bubble",
+            get_list_url(Thread),
+            list_unread_threads(center).count(),
         ),
         WorkQueue(
             "Overdue invoices",
@@ -49,6 +52,6 @@ def list_work_queues(center: Center) -> list[WorkQueue]:
             "Deletion requests",
             "person_remove",
             get_list_url(DeletionRequest),
-            count_open_deletion_requests(center),
+            list_open_deletion_requests(center).count(),
         ),
     ]

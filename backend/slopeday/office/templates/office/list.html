@@ -30,7 +30,11 @@
         {% if action_form %}<div class="selection-bar">{% admin_actions %}</div>{% endif %}
       </form>
       <nav class="pagination" aria-label="Pages">
-        <span class="muted">{{ cl.result_count|count_of:"result" }}{% if cl.multi_page %} · page {{ cl.page_num }} of {{ cl.paginator.num_pages }}{% endif %}</span>
+        {% if cl.paginator.is_count_exact %}
+          <span class="muted">{{ cl.result_count|count_of:"result" }}{% if cl.multi_page %} · page {{ cl.page_num }} of {{ cl.paginator.num_pages }}{% endif %}</span>
+        {% else %}
+          <span class="muted">More than {{ cl.paginator.count_limit|count_of:"result" }} · page {{ cl.page_num }}</span>
+        {% endif %}
         {% if cl.multi_page and cl.page_num > 1 %}<a class="button" href="{% querystring p=cl.page_num|add:-1 %}">Previous</a>{% endif %}
         {% if cl.multi_page and cl.page_num < cl.paginator.num_pages %}<a class="button" href="{% querystring p=cl.page_num|add:1 %}">Next</a>{% endif %}
       </nav>

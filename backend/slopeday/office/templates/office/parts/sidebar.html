@@ -14,7 +14,7 @@
       {% endifchanged %}
       <a class="sidebar-link" href="{{ link.item.url }}" {% if link.is_current %}aria-current="page" x-on:load.window="$el.scrollIntoView({ block: 'nearest' })"{% endif %}>
         <i class="icon" aria-hidden="true">{{ link.item.icon }}</i>{{ link.item.title }}
-        <span class="count-badge" id="count-{{ link.item.url_name }}">{{ link.count|default:"" }}</span>
+        <span class="count-badge" id="count-{{ link.item.url_name }}">{{ link.badge }}</span>
       </a>
     {% endfor %}
   </nav>
