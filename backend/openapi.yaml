@@ -1230,7 +1230,8 @@ paths:
   /slots/days:
     get:
       operationId: listSlotDays
-      description: The local dates that have matching slots.
+      description: The local dates that have matching slots. Without `to`, four weeks
+        from the first.
       parameters:
       - in: query
         name: discipline
