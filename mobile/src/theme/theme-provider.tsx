@@ -1,5 +1,6 @@
 import "./global.css";
 
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { colorScheme } from "nativewind";
@@ -28,11 +29,17 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
     void setBackgroundColorAsync(theme.colors.background);
   }, [theme]);
 
+  // On iOS, a stack's own background shows around a screen while it slides or fades.
+  const baseTheme = theme.scheme === "dark" ? DarkTheme : DefaultTheme;
+  const colors = { ...baseTheme.colors, background: theme.colors.background };
+
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.scheme === "dark" ? "light" : "dark"} />
       <View className="flex-1 bg-background" style={theme.variables}>
-        {children}
+        <NavigationThemeProvider value={{ ...baseTheme, colors }}>
+          {children}
+        </NavigationThemeProvider>
       </View>
     </ThemeContext>
   );
