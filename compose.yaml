@@ -13,6 +13,7 @@ x-application: &application
   env_file: .env
   volumes:
     - ${MEDIA_VOLUME:-media}:/data/media
+    - &secrets ./secrets:/run/secrets:ro
   stop_grace_period: 35s
   depends_on:
     migrate:
@@ -54,6 +55,7 @@ services:
     profiles: [beat]
     volumes:
       - beat:/home/slopeday
+      - *secrets
 
   nginx:
     <<: *service
@@ -64,14 +66,6 @@ services:
     volumes:
       - ./deploy/nginx.conf:/etc/nginx/nginx.conf:ro
       - ${CERTIFICATE_DIRECTORY:-./certificates}:/etc/nginx/certificates:ro
-    # nginx resolves the names `web` and `chat` once, so it restarts when they do.
-    depends_on:
-      web:
-        condition: service_started
-        restart: true
-      chat:
-        condition: service_started
-        restart: true
 
   mysql:
     <<: *service
