@@ -24,6 +24,17 @@ class HistoryEntry(models.Model):
         return self.text
 
 
+class FormSubmission(models.Model):
+    """A form that was saved. The row commits with the form's changes, so a repeat finds it."""
+
+    id = models.UUIDField(primary_key=True)
+    result_url = models.TextField()
+    created_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+    def __str__(self) -> str:
+        return str(self.pk)
+
+
 class ImportLock(models.Model):
     """Serializes a center's imports. Locking the center's own row would block its invoices."""
 

@@ -4,22 +4,24 @@ from typing import Any
 from uuid import uuid4
 
 from django.contrib import messages
-from django.core.cache import cache
 from django.db import IntegrityError
 from django.db.models import Model
-from django.forms import BaseForm
+from django.forms import BaseForm, UUIDField
 from django.http import HttpResponse
 from django.shortcuts import redirect
 from django.views.generic import FormView
 
 from slopeday.common.errors import ErrorCode, ServiceError
+from slopeday.common.transactions import run_in_transaction
 from slopeday.office.base.forms import CenterForm, CenterFormMixin
 from slopeday.office.base.history import record_history
 from slopeday.office.base.links import get_object_url
+from slopeday.office.base.query_values import parse_query_value
 from slopeday.office.base.scoping import ModelT
 from slopeday.office.base.views import ObjectMixin, PageView
+from slopeday.office.models import FormSubmission
 
-SUBMISSION_TIMEOUT_SECONDS = 24 * 60 * 60
+REPEATED_SUBMISSION_MESSAGE = "This was already saved, so it wasn’t saved a second time."
 # A unique value was taken, or a chosen row was deleted, after the form was validated.
 MYSQL_CONCURRENT_CHANGE_ERRORS = {1062, 1452}
 
@@ -70,27 +72,32 @@ class ServiceFormView(PageView, FormView[Any]):
         return super().get_context_data(submission_id=uuid4(), **kwargs)
 
     def form_valid(self, form: Any) -> HttpResponse:
-        # A resent request must not record a payment twice. While Redis is down, `add` returns
-        # None and the form is accepted.
-        submission_id = self.request.POST.get("submission_id") or uuid4()
-        cache_key = f"office-submission:{self.staff_user.pk}:{submission_id}"
-        if cache.add(cache_key, True, SUBMISSION_TIMEOUT_SECONDS) is False:
-            messages.info(self.request, "This was already sent, so it wasn’t sent a second time.")
-            return redirect(self.get_back_url() or "admin:index")
         try:
-            result = self.call_service(form)
+            result = self.save_form(form)
         except (ServiceError, IntegrityError) as error:
-            cache.delete(cache_key)
             form.add_error(None, self._describe_error(error))
             return self.form_invalid(form)
+        messages.success(self.request, result.message)
+        return redirect(result.url)
+
+    @run_in_transaction
+    def save_form(self, form: Any) -> ServiceResult:
+        """Call the service at most once for each `submission_id`."""
+        submission_id = parse_query_value(UUIDField(), self.request.POST.get("submission_id"))
+        # A concurrent repeat blocks on this insert until the first one commits or rolls back.
+        submission, is_new = FormSubmission.objects.get_or_create(pk=submission_id or uuid4())
+        if not is_new:
+            return ServiceResult(REPEATED_SUBMISSION_MESSAGE, submission.result_url)
+        result = self.call_service(form)
         if result.changed_object:
             record_history(
                 instances=[result.changed_object],
                 staff_user=self.staff_user,
                 text=self.history_text,
             )
-        messages.success(self.request, result.message)
-        return redirect(result.url)
+        submission.result_url = result.url
+        submission.save(update_fields=["result_url"])
+        return result
 
     def _describe_error(self, error: ServiceError | IntegrityError) -> str:
         if isinstance(error, ServiceError):

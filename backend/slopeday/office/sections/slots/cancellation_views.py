@@ -76,10 +76,12 @@ class SlotCancelView(PreviewFormView):
             "booking_count": len(bookings),
             "kept_booking_count": sum(slot.booked for slot in slots) - len(bookings),
             "total_charge": self._format_total_charge(bookings),
+            "has_invoiced_booking": any(booking.charged_cents for booking in bookings),
             "families": self._group_by_family(bookings),
         }
 
-    def call_service(self, form: SlotCancellationForm) -> ServiceResult:
+    def save_form(self, form: SlotCancellationForm) -> ServiceResult:
+        """Opens no transaction: `cancel_slots` is idempotent and commits account by account."""
         slots = [slot for slot in form.cleaned_data["slots"] if not slot.cancelled_at]
         booking_count = cancel_slots(**form.cleaned_data)
         if not slots:
