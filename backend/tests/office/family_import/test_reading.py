@@ -5,7 +5,11 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 from django.core.exceptions import ValidationError
 
-from slopeday.office.sections.family_import.files import MAX_INFLATED_BYTES, MAX_ROW_COUNT
+from slopeday.office.sections.family_import.files import (
+    MAX_INFLATED_BYTES,
+    MAX_ROW_COUNT,
+    OLE_SIGNATURE,
+)
 from slopeday.office.sections.family_import.rows import parse_rows
 from slopeday.office.sections.family_import.table import read_table
 from tests.office.family_import.files import HEADINGS, ROWS, build_csv, build_xlsx
@@ -22,7 +26,7 @@ TYPED_ROW = [
 EQUIVALENT_FILES = {
     "csv": build_csv(TABLE),
     "byte-order-mark": build_csv(TABLE, "utf-8-sig"),
-    "windows-semicolons": build_csv(TABLE, "cp1252", delimiter=";"),
+    "semicolons": build_csv(TABLE, delimiter=";"),
     "unicode-text": build_csv(TABLE, "utf-16", delimiter="\t"),
     "carriage-returns": build_csv(TABLE, lineterminator="\r"),
     "separator-line": b"sep=;\r\n" + build_csv(TABLE, delimiter=";"),
@@ -61,6 +65,7 @@ def test_file_reads_like_a_clean_one(name):
         (lambda: build_csv([[*HEADINGS, "Mail"], *ROWS]), "Two columns both mean"),
         (lambda: build_xlsx(TABLE, TABLE), "Several sheets"),
         (lambda: build_xlsx(TABLE)[:-100], "can’t be read"),
+        (lambda: OLE_SIGNATURE + bytes(512), "with no password"),
         (lambda: build_zip(b"not a workbook"), "can’t be read"),
         (lambda: build_csv([HEADINGS, *[["a"]] * (MAX_ROW_COUNT + 1)]), "more than 20,000 rows"),
         (lambda: build_zip(b"<row><c><v>1</v></c></row>" * 30_000), "more than 20,000 rows"),
@@ -76,12 +81,3 @@ def test_file_at_the_row_limit_is_read():
     table = read_table(build_csv([HEADINGS, *[["a"], []] * MAX_ROW_COUNT]))
 
     assert len(table.cells_by_row_number) == MAX_ROW_COUNT
-
-
-@pytest.mark.parametrize(
-    ("name", "encoding"), [("Łucja", "cp1250"), ("Дарина", "cp1251"), ("Müller", "mac_roman")]
-)
-def test_name_in_another_code_page_is_an_error(name, encoding):
-    _, [error] = parse_rows(read_table(build_csv([HEADINGS, ["a@example.com", name]], encoding)))
-
-    assert "Some letters are damaged" in error.message

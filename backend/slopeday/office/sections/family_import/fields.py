@@ -8,10 +8,10 @@ from django.db import models
 TRUE_WORDS = {"yes", "y", "true", "1", "x"}
 FALSE_WORDS = {"no", "n", "false", "0", ""}
 
-# A code page other than 1252 decodes to symbols ("£ucja") or to a run of accents ("Äàðèíà"), and
-# Excel saves "?" for a letter that its code page lacks.
+# The wrong code page gives symbols ("£ucja", "RenÃ©") or a run of accents ("Äàðèíà"), and Excel
+# saves "?" for a letter that its code page lacks.
 validate_not_garbled = RegexValidator(
-    r"[\x00-\x1f?£¤¥¦§¨±³¶¹¼½¾¿†‡Ÿ\ufffd]|[À-ÿ]{4}",
+    r"[\x00-\x1f?£¤¥¦§¨±³¶¹¼½¾¿†‡Ÿ\ufffd]|Ã[\xa1-\xbf]|[À-ÿ]{4}",
     "Some letters are damaged. Save the original as Excel (.xlsx) or as CSV UTF-8.",
     inverse_match=True,
 )

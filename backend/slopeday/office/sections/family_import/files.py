@@ -5,9 +5,10 @@ from collections.abc import Iterator, Sequence
 from io import BytesIO, StringIO
 from zipfile import ZipFile
 
-import charset_normalizer
 from django.core.exceptions import ValidationError
 from openpyxl import load_workbook
+
+from slopeday.office.sections.family_import.encodings import decode_text
 
 RawRows = Iterator[Sequence[object]]
 
@@ -18,23 +19,23 @@ MAX_HEADING_ROW_NUMBER = 20
 MAX_COLUMN_COUNT = 100
 MAX_XLSX_ROW_NUMBER = 1_048_576
 ZIP_SIGNATURE = b"PK\x03\x04"
+# An .xls workbook, or an .xlsx with a password.
+OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 CSV_DELIMITERS = ",;\t|"
-# What Excel saves as "CSV UTF-8", "Unicode Text" and, in Western locales, "CSV".
-CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 TOO_LARGE_MESSAGE = "This file is too large. Split it, or remove the columns that you don’t need."
 TOO_MANY_ROWS_MESSAGE = f"This file has more than {MAX_ROW_COUNT:,} rows. Split it."
-UNREADABLE_MESSAGE = "This file can’t be read. Save it as Excel (.xlsx) or as CSV UTF-8."
+UNREADABLE_MESSAGE = "This file can’t be read. Save it as Excel (.xlsx), with no password."
 
 
-def read_candidate_tables(content: bytes) -> list[RawRows]:
+def read_candidate_tables(content: bytes, encoding: str) -> list[RawRows]:
     """Return each visible sheet of a workbook, or the CSV text split by each usual delimiter."""
     if content.startswith(ZIP_SIGNATURE):
         return _read_sheets(content)
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS).best()
-    if decoded is None:
+    if content.startswith(OLE_SIGNATURE):
         raise ValidationError(UNREADABLE_MESSAGE)
+    text = decode_text(content, encoding)
     return [
-        csv.reader(StringIO(str(decoded), newline=""), delimiter=delimiter, skipinitialspace=True)
+        csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
         for delimiter in CSV_DELIMITERS
     ]
 

@@ -38,6 +38,13 @@ class ImportPlan:
     def new_students(self) -> list[Student]:
         return [student for family in self.families for student in family.new_students]
 
+    @property
+    def non_ascii_names(self) -> list[str]:
+        """The new names whose spelling depends on the file's encoding."""
+        names = {account.name for account in self.new_accounts}
+        names |= {student.first_name for student in self.new_students}
+        return sorted(name for name in names if not name.isascii())
+
 
 class ImportPlanner:
     def __init__(self, center: Center) -> None:
@@ -122,7 +129,8 @@ class ImportPlanner:
             raise ValidationError("A student needs a level. Add your levels first.")
         level = self._levels.get(name.casefold() or next(iter(self._levels)))
         if level is None:
-            raise ValidationError(f"Level {quote_cell(name)} is not one of your levels.")
+            names = ", ".join(map(str, self._levels.values()))
+            raise ValidationError(f"Level {quote_cell(name)} is not one of your levels: {names}.")
         return level
 
 

@@ -13,6 +13,7 @@ from slopeday.office.sections.family_import.columns import (
     Column,
     normalize_heading,
 )
+from slopeday.office.sections.family_import.encodings import DEFAULT_ENCODING
 from slopeday.office.sections.family_import.files import (
     MAX_COLUMN_COUNT,
     MAX_HEADING_ROW_NUMBER,
@@ -41,10 +42,11 @@ class Table:
         ]
 
 
-def read_table(content: bytes) -> Table:
+def read_table(content: bytes, encoding: str = DEFAULT_ENCODING) -> Table:
     """Raises ValidationError if the file as a whole cannot be imported."""
     try:
-        tables = [table for rows in read_candidate_tables(content) if (table := _find_table(rows))]
+        candidates = read_candidate_tables(content, encoding)
+        tables = [table for rows in candidates if (table := _find_table(rows))]
     except ValidationError:
         raise
     except Exception as error:

@@ -1,7 +1,5 @@
 from typing import Any
 
-from django import forms
-from django.core.exceptions import ValidationError
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 
@@ -12,31 +10,8 @@ from slopeday.office.base.form_views import ServiceFormView, ServiceResult
 from slopeday.office.base.links import get_list_url
 from slopeday.office.base.views import OfficeView
 from slopeday.office.sections.family_import.columns import COLUMNS
-from slopeday.office.sections.family_import.files import (
-    MAX_FILE_BYTES,
-    MAX_ROW_COUNT,
-    TOO_LARGE_MESSAGE,
-)
+from slopeday.office.sections.family_import.forms import ImportForm
 from slopeday.office.sections.family_import.services import import_families, plan_import
-from slopeday.office.sections.family_import.table import Table, read_table
-
-
-class ImportForm(forms.Form):
-    file = forms.FileField(
-        label="Your file",
-        help_text=f"Excel (.xlsx) or CSV, with up to {MAX_ROW_COUNT:,} rows.",
-        widget=forms.FileInput(attrs={"accept": ".xlsx,.csv,.tsv,.txt"}),
-        error_messages={"required": "Choose a file.", "empty": "This file is empty."},
-    )
-    send_invitations = forms.BooleanField(
-        label="E-mail an invitation to each new family now", required=False
-    )
-
-    def clean_file(self) -> Table:
-        file = self.cleaned_data["file"]
-        if file.size > MAX_FILE_BYTES:
-            raise ValidationError(TOO_LARGE_MESSAGE)
-        return read_table(file.read())
 
 
 def describe_additions(account_count: int, student_count: int) -> str:

@@ -2,9 +2,11 @@
 
 {% block fields %}
   {# Clearing the input first lets the same file, once corrected, trigger a new preview. #}
+  {# Clearing the preview discards the encoding that was chosen for the previous file. #}
   <div class="card padded" x-on:click="if ($event.target.type === 'file') { $event.target.value = ''; $refs.preview.replaceChildren() }"
-       hx-post="{% url 'admin:import_preview' %}" hx-trigger="input" hx-encoding="multipart/form-data"
-       hx-target="#preview" hx-indicator="#preview-status" hx-sync="this:replace">
+       x-on:input.capture="$refs.preview.replaceChildren()"
+       hx-post="{% url 'admin:import_preview' %}" hx-trigger="input, input[target.name === 'encoding'] from:#preview"
+       hx-encoding="multipart/form-data" hx-target="#preview" hx-indicator="#preview-status" hx-sync="this:replace">
     {% include "office/parts/field.html" with field=form.file %}
   </div>
   <p class="notice tone-info request-status" id="preview-status" role="status">Checking your file…</p>

@@ -1,5 +1,15 @@
 {% load office %}
 {% for error in form.file.errors %}{% include "office/parts/error.html" %}{% endfor %}
+{% if form.needs_encoding %}
+  {# The import button goes until the preview shows the names in the newly chosen encoding. #}
+  <div class="card padded" x-on:input="$refs.submit?.remove()">{% include "office/parts/field.html" with field=form.encoding %}</div>
+  {% if plan.non_ascii_names %}
+    <p class="notice tone-warning">
+      <i class="icon" aria-hidden="true">spellcheck</i>
+      <span>If a name here is misspelled, choose another alphabet: <strong>{{ plan.non_ascii_names|slice:":50"|join:" · " }}</strong></span>
+    </p>
+  {% endif %}
+{% endif %}
 {% if table.ignored_headings %}
   <p class="notice tone-warning"><i class="icon" aria-hidden="true">info</i>These columns are left out: {{ table.ignored_headings|join:", " }}.</p>
 {% endif %}
@@ -33,10 +43,10 @@
               <span class="row-title">{{ family.account.name }}</span>
               <span class="row-subtitle">{{ family.account.email }}{% if family.account.pk %} · already here{% endif %}</span>
             </td>
-            <td>{{ family.account.phone|default:"–" }}</td>
+            <td class="nowrap">{{ family.account.phone|default:"–" }}</td>
             <td>
               {% for student in family.new_students %}
-                <p>{{ student }} <span class="muted">· {{ student.level }}{% if student.birth_year %} · {{ student.birth_year }}{% endif %}</span></p>
+                <p>{{ student }} <span class="muted nowrap">{{ student.level }}{% if student.birth_year %} · {{ student.birth_year }}{% endif %}</span></p>
               {% empty %}–{% endfor %}
             </td>
           </tr>
@@ -45,7 +55,7 @@
     </table>
   </div>
   {% include "office/parts/field.html" with field=form.send_invitations %}
-  <div class="button-row"><button class="button button-primary">Import {{ additions }}</button></div>
+  <div class="button-row" x-ref="submit"><button class="button button-primary">Import {{ additions }}</button></div>
 {% elif plan %}
   <p class="notice tone-info" role="status"><i class="icon" aria-hidden="true">info</i>You already have every family and student in this file.</p>
 {% endif %}
