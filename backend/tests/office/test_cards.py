@@ -5,7 +5,7 @@ import pytest
 from slopeday.billing.models import PunchCard
 from tests.accounts.factories import StudentFactory
 from tests.billing.factories import PunchCardFactory
-from tests.office.helpers import get_form_errors, get_listed_rows
+from tests.office.helpers import get_form_errors, get_last_message, get_listed_rows
 from tests.rentals.factories import RentalCardFactory
 
 RENTAL_DATA = {"item": "Skis", "valid_from": "2027-01-09", "valid_to": "2027-03-28"}
@@ -107,3 +107,22 @@ def test_rental_card_is_found_by_its_code(office_client, student):
     card, _ = RentalCardFactory.create_batch(2, student=student)
 
     assert get_listed_rows(office_client.get("/office/rental-cards/", {"q": card.code})) == [card]
+
+
+def test_card_sale_links_to_the_payment_form(office_client, account, student):
+    response = issue_punch_card(office_client, student.pk, price_cents="390")
+
+    assert f"/office/invoices/{account.invoices.get().pk}/payment/" in get_last_message(response)
+
+
+@pytest.mark.parametrize("section", ["punch-cards", "rental-cards", "invoices"])
+def test_form_opened_from_a_family_leads_back_to_it(office_client, account, section):
+    response = office_client.get(f"/office/{section}/add/?account={account.pk}")
+
+    assert response.context["back_url"] == f"/office/families/{account.pk}/"
+
+
+def test_only_student_of_a_family_is_preselected(office_client, account, student):
+    response = office_client.get(f"/office/punch-cards/add/?account={account.pk}")
+
+    assert response.context["form"]["student"].value() == student.pk

@@ -5,8 +5,9 @@ from slopeday.accounts.services import create_account
 from slopeday.centers.models import QueuedEmail
 from slopeday.deletion.services import create_deletion_request
 from tests.accounts.factories import AccountFactory, StudentFactory
-from tests.billing.factories import PunchCardFactory, create_invoice
+from tests.billing.factories import PunchCardFactory, create_invoice, pay_invoice
 from tests.centers.factories import LevelFactory
+from tests.oauth.helpers import exchange_code, request_code
 from tests.office.helpers import build_formset_data, get_form_errors, get_listed_rows
 
 ACCOUNT_DATA = {"name": "Ewa Nowak", "email": " Ewa@Example.com "}
@@ -68,6 +69,14 @@ def test_new_address_resets_the_sign_in(office_client, center, account, api_clie
 
     assert api_client.get("/me").status_code == 401
     assert list_recipients(center) == ["ewa@example.com"]
+
+
+def test_new_address_voids_an_unused_authorization_code(office_client, account):
+    code = request_code(account)
+
+    office_client.post(f"/office/families/{account.pk}/edit/", ACCOUNT_DATA)
+
+    assert exchange_code(code).json()["error"] == "invalid_grant"
 
 
 def test_new_name_keeps_the_sign_in(office_client, account, api_client):
@@ -148,9 +157,15 @@ def test_student_with_a_card_cannot_be_removed(office_client, student):
 
 
 def test_deletion_warns_of_an_unpaid_invoice(office_client, account, deletion_url):
-    create_invoice(account)
+    create_invoice(account, [6800])
 
-    assert "Money is still owed on 1 invoice." in office_client.get(deletion_url).text
+    assert "They still owe you €68.00." in office_client.get(deletion_url).text
+
+
+def test_deletion_warns_of_a_refund_due(office_client, account, deletion_url):
+    pay_invoice(create_invoice(account, [6800]), 7000)
+
+    assert "You still owe them €2.00." in office_client.get(deletion_url).text
 
 
 def test_deleted_family_leaves_the_list(office_client, deletion_url):

@@ -5,6 +5,9 @@ from typing import Literal
 from django.utils.html import format_html
 from django.utils.safestring import SafeString
 
+from slopeday.billing.models import Invoice
+from slopeday.office.base.links import get_object_url
+
 Tone = Literal["neutral", "primary", "success", "warning", "danger", "info"]
 
 
@@ -16,6 +19,11 @@ def render_two_lines(title: object, subtitle: object) -> SafeString:
     return format_html(
         '<span class="row-title">{}</span><span class="row-subtitle">{}</span>', title, subtitle
     )
+
+
+def append_payment_link(message: str, invoice: Invoice) -> SafeString:
+    url = get_object_url(invoice, "payment")
+    return format_html('{} <a class="text-link" href="{}">Record a payment</a>', message, url)
 
 
 def format_count(count: int, singular: str, plural: str | None = None) -> str:

@@ -4,9 +4,11 @@ from typing import Any
 from django import forms
 from django.contrib import admin
 from django.contrib.admin.views.main import PAGE_VAR
-from django.db.models import QuerySet
+from django.db.models import Model, QuerySet
 from django.http import HttpRequest
 from django.urls import URLPattern, path
+from django.utils.html import format_html
+from django.utils.safestring import SafeString
 from django.views import View
 from unfold.admin import ModelAdmin
 
@@ -48,6 +50,10 @@ class CenterModelAdmin(ModelAdmin):
 
     def get_header_buttons(self, request: HttpRequest) -> list[HeaderButton]:
         return []
+
+    def action_checkbox(self, obj: Model) -> SafeString:
+        """The label enlarges the touch target."""
+        return format_html("<label>{}</label>", super().action_checkbox(obj))
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return filter_by_center(super().get_queryset(request), get_center(request))

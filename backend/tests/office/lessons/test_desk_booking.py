@@ -30,6 +30,15 @@ def test_books_at_the_shown_charge(office_client, slot, student):
     assert student.bookings.get(slot=slot).charged_cents == 4500
 
 
+def test_invoiced_booking_links_to_the_payment_form(office_client, slot, student, account):
+    update_row(student, first_name="<Mia>")
+
+    response = office_client.post(get_book_url(slot, student), INVOICE_CHARGE, follow=True)
+
+    url = get_object_url(account.invoices.get(), "payment")
+    assert f'&lt;Mia&gt; is booked. <a class="text-link" href="{url}">' in response.text
+
+
 def test_changed_charge_needs_a_new_confirmation(office_client, slot, student):
     update_row(slot, price_cents=5000)
 

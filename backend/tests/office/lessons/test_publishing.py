@@ -121,3 +121,8 @@ def test_copy_needs_only_a_date(office_client, slot):
 
     copy = Slot.objects.latest("pk")
     assert (copy.title, copy.price_cents, (copy.end - slot.end).days) == (slot.title, 4500, 7)
+
+
+@pytest.mark.parametrize("link", ["Add a level", "Add an instructor"])
+def test_new_center_is_led_to_what_a_lesson_needs(office_client, link):
+    assert link in office_client.get(URL).text

@@ -84,3 +84,7 @@ def test_preview_query_count_is_constant(post_cancellation, booking):
     book_seats(booking.slot, 3)
 
     assert count_queries(lambda: post_cancellation(step="")) == expected_count
+
+
+def test_preview_says_that_only_paid_money_is_paid_back(post_cancellation, booking):
+    assert "Pay back only what" in post_cancellation(step="").text

@@ -39,10 +39,12 @@ class DeletionCompleteView(ObjectFormView[DeletionRequest]):
 
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
         account = self.object.account
+        invoices = account.invoices.exclude(balance_cents=0)
         rental_cards = RentalCard.objects.filter(student__account=account, returned_on=None)
         return super().get_context_data(
             booking_count=list_upcoming_bookings(account=account).count(),
-            unsettled_invoice_count=account.invoices.exclude(balance_cents=0).count(),
+            due_cents=sum(invoice.due_cents for invoice in invoices),
+            refund_due_cents=sum(invoice.refund_due_cents for invoice in invoices),
             unreturned_rental_count=rental_cards.count(),
             **kwargs,
         )

@@ -29,6 +29,7 @@ def update_account(*, account: Account, email: str, name: str, phone: str) -> No
     if is_email_changed:
         account.set_unusable_password()
         revoke_device_sessions(device_sessions=account.device_sessions.all())
+        account.authorization_codes.all().delete()
     account.save()
     if is_email_changed and account.status == AccountStatus.ACTIVE:
         invite_accounts(accounts=[account])

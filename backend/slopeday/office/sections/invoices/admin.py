@@ -51,7 +51,13 @@ class InvoiceAdmin(CenterModelAdmin):
         "refund": payment_views.RefundRecordView,
         "remove-payment": payment_views.PaymentRemoveView,
     }
-    list_display = ["render_number", "get_customer", "format_total", "format_due", "render_status"]
+    list_display = [
+        "render_number",
+        "get_customer",
+        "format_total",
+        "render_balance",
+        "render_status",
+    ]
     list_filter = [InvoiceStatusFilter]
     ordering = ["-issued_on", "-pk"]
     search_fields = ["number", "customer_name", "account__email"]
@@ -76,10 +82,11 @@ class InvoiceAdmin(CenterModelAdmin):
         return format_money(invoice.amount_cents, invoice.currency)
 
     @admin.display(description="Left to pay")
-    def format_due(self, invoice: Invoice) -> str | None:
-        return (
-            format_money(invoice.balance_cents, invoice.currency) if invoice.balance_cents else None
-        )
+    def render_balance(self, invoice: Invoice) -> str | None:
+        amount = format_money(abs(invoice.balance_cents), invoice.currency)
+        if invoice.refund_due_cents:
+            return render_two_lines(amount, "to pay back")
+        return amount if invoice.due_cents else None
 
     @admin.display(description="Status")
     def render_status(self, invoice: Invoice) -> str:

@@ -9,7 +9,7 @@ from slopeday.office.sections.invoices.views import InvoiceFormView
 
 class PaymentRecordView(InvoiceFormView):
     title = "Record a payment"
-    description = "More than what is left to pay shows as a refund due."
+    description = "Enter all or part of what is left to pay. Anything extra becomes a refund due."
     form_class = PaymentForm
     submit_label = "Record payment"
     history_text = "Recorded a payment"

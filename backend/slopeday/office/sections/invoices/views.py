@@ -5,14 +5,16 @@ from django.http import HttpRequest, HttpResponse
 from slopeday.billing.models import Invoice
 from slopeday.billing.pdf.rendering import build_pdf_response
 from slopeday.billing.services.invoices import InvoiceLineInput, issue_credit_note, issue_invoice
+from slopeday.office.base.account_views import AccountQueryMixin
 from slopeday.office.base.form_views import ObjectFormView, ServiceResult
 from slopeday.office.base.formset_views import ServiceFormSetView
-from slopeday.office.base.links import HeaderButton, get_list_url, get_object_url
+from slopeday.office.base.links import HeaderButton, get_object_url
 from slopeday.office.base.views import ObjectMixin, ObjectPageView
 from slopeday.office.sections.invoices.forms import CreditNoteForm, InvoiceForm, InvoiceLineFormSet
 
 
-class InvoiceIssueView(ServiceFormSetView):
+class InvoiceIssueView(AccountQueryMixin, ServiceFormSetView):
+    list_model = Invoice
     title = "Issue an invoice"
     description = "Amounts include tax. An issued invoice can be credited, but not edited."
     form_class = InvoiceForm
@@ -22,9 +24,6 @@ class InvoiceIssueView(ServiceFormSetView):
     submit_label = "Issue invoice"
     history_text = "Issued the invoice"
     prefilled_fields = ["account"]
-
-    def get_back_url(self) -> str:
-        return get_list_url(Invoice)
 
     def call_service(self, form: InvoiceForm) -> ServiceResult:
         lines = [InvoiceLineInput(**row.cleaned_data) for row in self.list_filled_rows()]
@@ -57,7 +56,8 @@ class InvoiceDetailView(ObjectPageView[Invoice]):
         return buttons
 
     def get_context_data(self, **kwargs: Any) -> dict[str, Any]:
-        return super().get_context_data(invoice=self.object, **kwargs)
+        tax_cents = self.object.calculate_included_tax(self.object.amount_cents)
+        return super().get_context_data(invoice=self.object, tax_cents=tax_cents, **kwargs)
 
 
 class InvoicePdfView(ObjectMixin[Invoice]):

@@ -6,17 +6,15 @@ from slopeday.billing.services.validation import MAX_CREDITS
 from slopeday.common.errors import ErrorCode
 from slopeday.office.base.card_sales import CardSaleView
 from slopeday.office.base.form_views import ObjectFormView, ServiceResult
-from slopeday.office.base.links import HeaderButton, get_list_url, get_object_url
+from slopeday.office.base.links import HeaderButton, get_object_url
 from slopeday.office.base.views import ObjectPageView
 from slopeday.office.sections.punch_cards import forms
 
 
 class PunchCardIssueView(CardSaleView):
+    list_model = PunchCard
     title = "Issue a punch card"
     form_class = forms.PunchCardIssueForm
-
-    def get_back_url(self) -> str:
-        return get_list_url(PunchCard)
 
     def issue_card(self, **values: Any) -> PunchCard:
         return issue_punch_card(**values)

@@ -4,7 +4,7 @@ from django.forms import model_to_dict
 
 from slopeday.office.base.card_sales import CardSaleView
 from slopeday.office.base.form_views import ObjectFormView, ServiceResult
-from slopeday.office.base.links import HeaderButton, get_list_url, get_object_url
+from slopeday.office.base.links import HeaderButton, get_object_url
 from slopeday.office.base.views import ObjectPageView
 from slopeday.office.sections.rental_cards.forms import RentalCardEditForm, RentalCardIssueForm
 from slopeday.rentals.models import RentalCard
@@ -12,11 +12,9 @@ from slopeday.rentals.services import change_rental_card, issue_rental_card, ret
 
 
 class RentalCardIssueView(CardSaleView):
+    list_model = RentalCard
     title = "Issue a rental card"
     form_class = RentalCardIssueForm
-
-    def get_back_url(self) -> str:
-        return get_list_url(RentalCard)
 
     def issue_card(self, **values: Any) -> RentalCard:
         return issue_rental_card(**values)

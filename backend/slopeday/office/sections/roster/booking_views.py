@@ -11,6 +11,7 @@ from slopeday.bookings.services.booking import create_booking
 from slopeday.bookings.services.quotes import quote_alternatives
 from slopeday.common.errors import ErrorCode, NotFoundError
 from slopeday.lessons.models import Slot
+from slopeday.office.base.display import append_payment_link
 from slopeday.office.base.form_views import ObjectFormView, ServiceResult
 from slopeday.office.base.forms import CenterForm
 from slopeday.office.base.links import get_object_url
@@ -71,8 +72,13 @@ class DeskBookingView(ObjectFormView[Slot]):
     def call_service(self, form: ExpectedChargeForm) -> ServiceResult:
         if self.student is None:
             raise NotFoundError(ErrorCode.NOT_FOUND, "student: No such active student.")
-        create_booking(student=self.student, slot=self.object, expected_charge=form.build_charge())
-        return self.build_result(f"{self.student} is booked.")
+        booking = create_booking(
+            student=self.student, slot=self.object, expected_charge=form.build_charge()
+        )
+        message = f"{self.student} is booked."
+        if booking.invoice_line:
+            message = append_payment_link(message, booking.invoice_line.invoice)
+        return self.build_result(message)
 
 
 class BookingRedirectView(ObjectMixin[Booking]):

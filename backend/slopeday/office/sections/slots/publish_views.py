@@ -22,6 +22,7 @@ from slopeday.office.sections.slots.series_form import SlotSeriesForm
 
 class SlotPublishView(PreviewFormView):
     title = "Publish lessons"
+    template_name = "office/slots/publish.html"
     preview_template_name = "office/slots/publish_preview.html"
     form_class = SlotSeriesForm
     submit_label = "Preview"

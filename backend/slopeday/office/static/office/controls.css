@@ -103,7 +103,7 @@
 }
 .search-field {
   display: flex;
-  flex: 1 1 260px;
+  flex: 1 1 310px;
   align-items: center;
   gap: 8px;
   max-width: 380px;
@@ -122,7 +122,25 @@
   height: 42px;
   outline: 0;
   color: var(--foreground);
+  text-overflow: ellipsis;
 }
 ::placeholder {
   color: var(--muted);
+}
+
+.date-chip {
+  gap: 4px;
+  padding-inline: 14px 10px;
+  font-size: 0.875rem;
+}
+.date-chip input {
+  min-width: 7.5em;
+  min-height: 42px;
+  outline: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+}
+.date-chip:focus-within {
+  outline: 2px solid var(--primary);
 }

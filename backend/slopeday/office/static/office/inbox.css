@@ -76,6 +76,9 @@
   width: 100%;
   max-height: 340px;
 }
+.bubble video {
+  background: black;
+}
 .bubble img {
   object-fit: cover;
 }

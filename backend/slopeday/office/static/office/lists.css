@@ -3,13 +3,19 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  gap: 12px;
+  gap: 12px 8px;
 }
 .pagination > :first-child {
   margin-right: auto;
 }
+.list-toolbar select {
+  max-width: 154px;
+  padding-right: 30px;
+  background-position: right 10px center;
+  text-overflow: ellipsis;
+}
 .result-card {
-  overflow: hidden;
+  overflow-x: auto;
 }
 .result-card > div {
   margin: 0;
@@ -64,11 +70,21 @@
   font-weight: 700;
   white-space: nowrap;
 }
-#result_list .nowrap {
+#result_list :is(.field-render_number, .field-render_time, .field-phone),
+.data-table .nowrap {
   white-space: nowrap;
+}
+#result_list .field-render_lesson {
+  min-width: 200px;
 }
 #result_list :is(.action-checkbox, .action-checkbox-column) {
   width: 52px;
+}
+/* The padding enlarges the touch target, and the margin keeps the layout. */
+#result_list :is(label, thead a) {
+  display: flex;
+  margin: -13px;
+  padding: 13px;
 }
 #result_list :is(.sortremove, .sortpriority, .action-checkbox-column label span) {
   display: none;
@@ -99,6 +115,9 @@
 }
 .card:has(> .data-table) {
   overflow-x: auto;
+}
+.data-table .row-subtitle {
+  overflow-wrap: anywhere;
 }
 .data-table td {
   height: 48px;

@@ -37,7 +37,9 @@
       {% if past_bookings %}{% include "office/families/bookings.html" with heading="Recent lessons" bookings=past_bookings %}{% endif %}
     </div>
     <div class="stack">
-      {% include "office/families/billing.html" %}
+      {% include "office/families/punch_cards.html" %}
+      {% include "office/families/invoices.html" %}
+      {% include "office/families/rental_cards.html" %}
       <section>
         <h2 class="section-label">Access to the app</h2>
         <div class="button-row">

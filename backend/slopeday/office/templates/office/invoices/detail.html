@@ -27,7 +27,10 @@
               <span class="row-title">{{ line.amount_cents|money:invoice.currency }}</span>
             </li>
           {% endfor %}
-          <li><span class="row-text">Total</span><span class="row-title">{{ invoice.amount_cents|money:invoice.currency }}</span></li>
+          <li>
+            <span class="row-text">Total{% if tax_cents %}<span class="row-subtitle">Includes {{ tax_cents|money:invoice.currency }} tax</span>{% endif %}</span>
+            <span class="row-title">{{ invoice.amount_cents|money:invoice.currency }}</span>
+          </li>
           {% for note in invoice.credit_notes.all %}
             <li>
               <span class="row-text">Credit note {{ note.number }}<span class="row-subtitle">{{ note.issued_on|long_date }}{% if note.reason %} · {{ note.reason }}{% endif %}</span></span>

@@ -11,8 +11,10 @@
           <span class="row-subtitle">{{ line.slot|slot_summary }}</span>
           {% if line.refusal and line.refusal != "slot_full" %}<span class="field-error">{{ line.refusal.label }}</span>{% endif %}
         </a>
-        {% if line.charge %}<span class="row-title">{{ line.charge|charge:view.center.currency }}</span>{% endif %}
-        <span class="slot-status">{{ line.slot|slot_badge }}</span>
+        <span class="slot-offer">
+          {% if line.charge %}<span class="row-title">{{ line.charge|charge:view.center.currency }}</span>{% endif %}
+          {{ line.slot|slot_badge }}
+        </span>
         <span class="row-action" aria-hidden="true">{{ line.refusal|yesno:"Review…,Accept…" }}</span>
       </li>
     {% empty %}

@@ -1,4 +1,5 @@
-<div class="field field-{{ field.widget_type }}">
+<div class="field field-{{ field.widget_type }}"
+     {% if field.errors %}x-on:input.once="$event.target.ariaInvalid = null; $el.querySelector('.field-error').remove()"{% endif %}>
   {% if field.widget_type == "checkbox" %}
     <label>{{ field }}{{ field.label }}</label>
   {% elif field.use_fieldset %}

@@ -9,7 +9,8 @@
     <li>
       <span class="icon-tile tone-neutral"><i class="icon" aria-hidden="true">calendar_month</i></span>
       <span class="row-text">
-        <span class="row-title">{{ line.slot|slot_label }}</span>
+        <span class="row-title">{{ line.slot }}</span>
+        {{ line.slot|slot_time }}
         <span class="row-subtitle">{{ line.slot|slot_summary }} · {{ line.slot.meeting_point }}</span>
       </span>
       {{ line.slot|slot_badge }}

@@ -5,11 +5,16 @@
   <div class="gradient-card">
     <p class="section-label">{{ slot_count|count_of:"lesson" }} · {{ booking_count|count_of:"booking" }}</p>
     <p><span class="figure">{{ families|length }}</span> famil{{ families|pluralize:"y,ies" }} affected</p>
-    <p>{% if not total_charge %}Nothing to refund{% elif form.cleaned_data.refund %}{{ total_charge }} will be refunded{% else %}No refund of the {{ total_charge }} charged{% endif %}</p>
+    <p>{% if not total_charge %}Nothing to refund{% elif form.cleaned_data.refund %}Charges of {{ total_charge }} are reversed{% else %}No refund of the {{ total_charge }} charged{% endif %}</p>
   </div>
   {% if families %}
     <p class="notice tone-info">
       <i class="icon" aria-hidden="true">notifications</i>Each family gets one notification and one e-mail with your reason: “{{ form.cleaned_data.reason }}”
+    </p>
+  {% endif %}
+  {% if has_invoiced_booking and form.cleaned_data.refund %}
+    <p class="notice tone-info">
+      <i class="icon" aria-hidden="true">currency_exchange</i>Invoices get a credit note. Pay back only what then appears under Refunds due.
     </p>
   {% endif %}
   <p class="notice tone-warning">
