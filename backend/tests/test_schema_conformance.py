@@ -9,6 +9,7 @@ from django.conf import settings
 from django.core.handlers.wsgi import WSGIHandler
 from django.core.signals import request_finished, request_started
 from django.db import close_old_connections
+from django.utils import timezone
 from hypothesis import HealthCheck, Phase, given, seed
 from hypothesis import settings as hypothesis_settings
 from schemathesis import GenerationMode, checks
@@ -67,6 +68,14 @@ def build_real_ids(route, family):
     return {"id": str(row.pk), "studentId": str(family.student.pk), "slotId": str(slot.pk)}
 
 
+def build_accepted_fields(route, tokens):
+    """Return the body fields that the server accepts only with values that no schema can state."""
+    return {
+        "POST /oauth/token": {"grant_type": "refresh_token", "refresh_token": tokens.refresh_token},
+        "POST /requests": {"preferredDates": [str(timezone.localdate() + timedelta(days=7))]},
+    }.get(route)
+
+
 def replace_ids(value, real_ids, key=None):
     """Replace each well-formed id with one that exists. Malformed ids stay."""
     match value:
@@ -83,8 +92,15 @@ def replace_ids(value, real_ids, key=None):
 def send_generated_requests(route, generation_mode, family, application):
     """Validate every reply against the schema, and return the status codes."""
     real_ids = build_real_ids(route, family)
-    headers = {"Authorization": f"Bearer {sign_in_account(family.account).access_token}"}
+    tokens = sign_in_account(family.account)
+    accepted_fields = build_accepted_fields(route, tokens)
+    headers = {"Authorization": f"Bearer {tokens.access_token}"}
     status_codes = set()
+
+    def validate_reply(case):
+        response = case.call(app=application, headers=headers)
+        case.validate_response(response, checks=CHECKS)
+        status_codes.add(response.status_code)
 
     @seed(1)
     @hypothesis_settings(
@@ -99,9 +115,10 @@ def send_generated_requests(route, generation_mode, family, application):
         case.path_parameters = replace_ids(case.path_parameters, real_ids)
         case.query = replace_ids(case.query, real_ids)
         case.body = replace_ids(case.body, real_ids)
-        response = case.call(app=application, headers=headers)
-        case.validate_response(response, checks=CHECKS)
-        status_codes.add(response.status_code)
+        validate_reply(case)
+        if accepted_fields and isinstance(case.body, dict):
+            case.body = case.body | accepted_fields
+            validate_reply(case)
 
     send_request()
     return status_codes
@@ -111,7 +128,7 @@ def send_generated_requests(route, generation_mode, family, application):
 def test_replies_to_valid_requests_match_the_schema(route, family, application):
     status_codes = send_generated_requests(route, GenerationMode.POSITIVE, family, application)
 
-    assert status_codes - {401, 403, 404}
+    assert status_codes & {200, 201, 204}
 
 
 @pytest.mark.parametrize("route", ROUTES_WITH_INPUT)

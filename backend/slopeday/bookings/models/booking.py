@@ -22,7 +22,7 @@ class CancelledBy(models.TextChoices):
 
 class Booking(models.Model):
     student = models.ForeignKey(Student, models.PROTECT, related_name="bookings")
-    slot = models.ForeignKey(Slot, models.PROTECT, related_name="bookings")
+    slot = models.ForeignKey(Slot, models.PROTECT, related_name="bookings", db_index=False)
     state = models.CharField(max_length=10, choices=BookingState, default=BookingState.BOOKED)
     punch_card = models.ForeignKey(
         PunchCard, models.PROTECT, null=True, blank=True, related_name="bookings"
@@ -37,6 +37,10 @@ class Booking(models.Model):
     cancelled_by = models.CharField(max_length=10, choices=CancelledBy, blank=True)
     cancel_reason = models.CharField(max_length=MAX_REASON_LENGTH, blank=True)
     is_refunded = models.BooleanField("refunded", default=False)
+
+    class Meta:
+        # The slot list joins one student's booking. Without this index MySQL sorts all the slots.
+        indexes = [models.Index(fields=["slot", "student"])]
 
     def __str__(self) -> str:
         return f"Booking {self.pk}"
