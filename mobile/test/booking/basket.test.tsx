@@ -176,4 +176,15 @@ describe("the review", () => {
     expect(screen.getByText("2 lessons for Anna.")).toBeOnTheScreen();
     expect(app.server.state.lessons.bookings).toHaveLength(2);
   });
+
+  test("marks a line that a lost response booked, once the basket has changed", async () => {
+    const app = await renderWithBasket();
+    app.server.addFault(BATCH_ROUTE, { drop: "reply", times: 1 });
+    await app.press("Review");
+    await app.press(/^Book for/);
+
+    await app.press(/^Remove Anna’s Powder/);
+
+    expect(screen.getByText("Already booked")).toBeOnTheScreen();
+  });
 });

@@ -5,10 +5,10 @@ import { InlineNotice } from "@/components/ui/inline-notice";
 import type { Checkout } from "@/hooks/use-checkout";
 import { formatCount } from "@/lib/plural";
 import { joinDetails } from "@/lib/text";
-import { getRefusalMessage } from "@/services/api/error-message";
 import type { BookingLine } from "@/services/booking/basket";
 
 import { ConfirmButton } from "./confirm-button";
+import { useRefusalTitle } from "./use-refusal-title";
 
 interface BasketFooterProps {
   checkout: Checkout;
@@ -17,19 +17,18 @@ interface BasketFooterProps {
 
 /** The server books all lines or none, so refused lines must go before the rest can be booked. */
 export function BasketFooter({ checkout, onRemove }: BasketFooterProps): ReactElement {
+  const getRefusalTitle = useRefusalTitle();
   const refusedLines = checkout.quote?.lines.filter(({ refusal }) => refusal) ?? [];
   if (refusedLines.length === 0 || checkout.isQuoting) return <ConfirmButton checkout={checkout} />;
 
   const lessonCount = formatCount(refusedLines.length, "lesson");
-  const reasons = new Set(
-    refusedLines.map(({ refusal }) => refusal && getRefusalMessage(refusal).title),
-  );
+  const reasons = new Set(refusedLines.map(getRefusalTitle));
   return (
     <>
       <InlineNotice
         tone="danger"
         title={`${lessonCount} can’t be booked`}
-        message={`${joinDetails([...reasons])}. Nothing is booked yet.`}
+        message={`${joinDetails([...reasons])}. Nothing new is booked yet.`}
       />
       <Button
         variant="outline"

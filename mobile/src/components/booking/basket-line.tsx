@@ -9,11 +9,11 @@ import { Text } from "@/components/ui/text";
 import { useCenter } from "@/hooks/use-me";
 import { formatDateTime } from "@/lib/format-datetime";
 import { joinDetails } from "@/lib/text";
-import { getRefusalMessage } from "@/services/api/error-message";
 import type { QuoteLine, Slot } from "@/types/api";
 
 import { listPriceParts } from "./booking-labels";
 import { PAYMENT_METHODS } from "./payment-panel";
+import { useRefusalTitle } from "./use-refusal-title";
 
 interface BasketLineProps {
   slot: Slot;
@@ -25,10 +25,11 @@ interface BasketLineProps {
 }
 
 function LineWarning({ line }: { line: QuoteLine }): ReactElement | null {
+  const getRefusalTitle = useRefusalTitle();
   if (line.refusal) {
     return (
       <IconText icon={CircleAlert} variant="secondary" weight="bold" tone="danger">
-        {getRefusalMessage(line.refusal).title}
+        {getRefusalTitle(line)}
       </IconText>
     );
   }

@@ -2,6 +2,7 @@ import type { InfiniteData, QueryClient, QueryKey } from "@tanstack/react-query"
 
 import type { Booking, BookingPage } from "@/types/api";
 
+import { type BookingLine, findLine } from "../booking/basket";
 import { queryRoots } from "./query-roots";
 
 /** The data of a detail, of the schedule and of a paged list. */
@@ -44,6 +45,14 @@ export function findCachedBooking(
   return findEntries(queryClient, bookingId).sort(
     (first, second) => second.updatedAt - first.updatedAt,
   )[0];
+}
+
+export function hasCachedBooking(queryClient: QueryClient, line: BookingLine): boolean {
+  const bookings = queryClient
+    .getQueriesData<BookingData>({ queryKey: [queryRoots.bookings] })
+    .flatMap(([, data]) => (data ? listBookings(data) : []))
+    .filter(({ state }) => state === "Booked");
+  return findLine(bookings, line) !== undefined;
 }
 
 /** Replaces every cached copy. Each query keeps its fetch time, which the offline banner shows. */
