@@ -13,19 +13,19 @@ export function isCancellable(booking: Booking, now: number): boolean {
   return booking.canCancel && now <= Date.parse(booking.cancelDeadline);
 }
 
-export function useCancelBooking(bookingId: string): UseMutationResult<Booking, Error, void> {
+export function useCancelBooking(booking: Booking): UseMutationResult<Booking, Error, void> {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const invalidateBookings = useInvalidateBookings();
   return useMutation({
     mutationFn: () =>
-      readData(api.POST("/bookings/{id}/cancel", { params: { path: { id: bookingId } } })),
+      readData(api.POST("/bookings/{id}/cancel", { params: { path: { id: booking.id } } })),
     // Applies the result directly, since the refetch can fail on a weak signal.
-    onSuccess: (booking) => {
-      updateCachedBooking(queryClient, booking);
+    onSuccess: (cancelledBooking) => {
+      updateCachedBooking(queryClient, cancelledBooking);
       removeReminders(queryClient, (reminder) => reminder.bookingId === booking.id);
     },
     // A refusal or a lost reply also means that the cached booking may be outdated.
-    onSettled: () => void invalidateBookings(),
+    onSettled: () => void invalidateBookings([booking]),
   });
 }

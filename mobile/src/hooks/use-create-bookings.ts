@@ -52,6 +52,6 @@ export function useCreateBookings(): UseMutationResult<Booking[], Error, Quote> 
     onError: (error) => {
       if (!isServerUnavailable(error)) void invalidate(queryRoots.quotes);
     },
-    onSettled: () => void invalidateBookings(),
+    onSettled: (_bookings, _error, quote) => void invalidateBookings(quote.lines),
   });
 }

@@ -1,10 +1,17 @@
+import { useQueryClient } from "@tanstack/react-query";
+
+import type { BookingLine } from "@/services/booking/basket";
+import { invalidateStudentRoots } from "@/services/cache/query-client";
 import { queryRoots } from "@/services/cache/query-roots";
 import { BOOKING_QUERY_ROOTS } from "@/services/notifications/affected-query-roots";
 
-import { useInvalidate } from "./use-refresh";
-
-/** Returns a function that invalidates every query that a booking or a cancellation changes. */
-export function useInvalidateBookings(): () => Promise<void> {
-  const invalidate = useInvalidate();
-  return () => invalidate(...BOOKING_QUERY_ROOTS, queryRoots.notifications);
+/** Returns a function that invalidates every query that booking or cancelling `lines` changes. */
+export function useInvalidateBookings(): (lines: BookingLine[]) => Promise<void> {
+  const queryClient = useQueryClient();
+  return (lines) =>
+    invalidateStudentRoots(
+      queryClient,
+      [...BOOKING_QUERY_ROOTS, queryRoots.notifications],
+      lines.map(({ studentId }) => studentId),
+    );
 }

@@ -2,14 +2,15 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import { readData } from "@/services/api/api-client";
+import { type ApiClient, readData } from "@/services/api/api-client";
 import { queryRoots } from "@/services/cache/query-roots";
-import type { Discipline, ListedSlot, SlotDay } from "@/types/api";
+import type { Discipline, ListedSlot, SlotDay, Student } from "@/types/api";
 
-import { createPagedQueryOptions } from "./paged-query-options";
+import { createPagedQueryOptions, type PagedQueryOptions } from "./paged-query-options";
 import { useServices } from "./use-services";
 
 /** An undefined field does not restrict the search. */
@@ -22,24 +23,40 @@ export interface SlotFilter {
   includeFull: boolean;
 }
 
+export function getInitialSlotFilter({ levelCode }: Student): SlotFilter {
+  return { level: levelCode, includeFull: false };
+}
+
+export function createSlotsOptions(
+  api: ApiClient,
+  studentId: string,
+  filter: SlotFilter,
+): PagedQueryOptions<ListedSlot> {
+  return createPagedQueryOptions([queryRoots.slots, studentId, "list", filter], (cursor) =>
+    readData(api.GET("/slots", { params: { query: { studentId, cursor, ...filter } } })),
+  );
+}
+
+export function createSlotDaysOptions(
+  api: ApiClient,
+  studentId: string,
+  filter: SlotFilter,
+): UseQueryOptions<SlotDay[]> {
+  return {
+    queryKey: [queryRoots.slots, studentId, "days", filter],
+    queryFn: () =>
+      readData(api.GET("/slots/days", { params: { query: { studentId, ...filter } } })),
+  };
+}
+
 export function useSlots(
   studentId: string,
   filter: SlotFilter,
 ): UseInfiniteQueryResult<ListedSlot[]> {
-  const { api } = useServices();
-  return useInfiniteQuery(
-    createPagedQueryOptions([queryRoots.slots, studentId, "list", filter], (cursor) =>
-      readData(api.GET("/slots", { params: { query: { studentId, cursor, ...filter } } })),
-    ),
-  );
+  return useInfiniteQuery(createSlotsOptions(useServices().api, studentId, filter));
 }
 
 /** Lists only the dates that have a matching slot. */
 export function useSlotDays(studentId: string, filter: SlotFilter): UseQueryResult<SlotDay[]> {
-  const { api } = useServices();
-  return useQuery({
-    queryKey: [queryRoots.slots, studentId, "days", filter],
-    queryFn: () =>
-      readData(api.GET("/slots/days", { params: { query: { studentId, ...filter } } })),
-  });
+  return useQuery(createSlotDaysOptions(useServices().api, studentId, filter));
 }

@@ -183,7 +183,7 @@ describe("the list", () => {
 
   test("explains that a search needs a connection", async () => {
     const app = await renderApp();
-    await app.setOnline(false);
+    await app.restart({ arrange: ({ gateways }) => gateways.network.setOnline(false) });
 
     await app.press("Book", "tab");
 

@@ -65,6 +65,21 @@ test("a full cache drops the least recently updated query, but never /me", async
   expect(queries.map(({ queryKey }) => queryKey)).toEqual([["me"], ["bookings"]]);
 });
 
+test("a full cache keeps upcoming lessons before more recently updated history", async () => {
+  const text = "x".repeat(400_000);
+  const queryClient = await openCache();
+  await queryClient.prefetchQuery({
+    queryKey: ["bookings", "upcoming"],
+    queryFn: () => text,
+    meta: { refetchWhenInactive: true },
+  });
+  await jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS);
+
+  await storeQueries([["bookings", "completed"], text]);
+
+  expect((await openCache()).getQueryState(["bookings", "upcoming"])).toBeDefined();
+});
+
 test("one oversized query does not displace the others", async () => {
   await storeQueries([["bookings"], "lessons"], [["messages"], "x".repeat(700_000)]);
 

@@ -68,10 +68,12 @@ export function createBookings(context: AccountContext, inputs: BookingInput[]):
     });
   });
 
+  const studentIds = new Set(rows.map(({ studentId }) => studentId));
   addNotification(state, {
     kind: "booking_created",
     accountId: account.id,
     title: `${formatCount(rows.length, "lesson")} booked`,
+    studentId: studentIds.size === 1 ? rows[0]?.studentId : null,
     targetId: rows[0]?.id,
   });
   return rows.map((row) => serializeBooking(context, row));

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { SlotFilter } from "@/hooks/use-slots";
+import { getInitialSlotFilter, type SlotFilter } from "@/hooks/use-slots";
 import { useToday } from "@/hooks/use-today";
 import type { Student } from "@/types/api";
 
@@ -20,17 +20,15 @@ export const ANY_DATE = { from: undefined, to: undefined };
 /** Each student has a level filter that starts at their own level. The other fields are shared. */
 export function useSlotFilter(student: Student): SlotSearchState {
   const today = useToday();
-  const [sharedFilter, setSharedFilter] = useState<Omit<SlotFilter, "level">>({
-    includeFull: false,
-  });
+  const [sharedFilter, setSharedFilter] = useState<Partial<Omit<SlotFilter, "level">>>({});
   const [levelFilters, setLevelFilters] = useState<Record<string, Pick<SlotFilter, "level">>>({});
   const [startDate, setStartDate] = useState<string>();
 
   const hasRangeEnded = sharedFilter.to !== undefined && sharedFilter.to < today;
   const filter = {
+    ...getInitialSlotFilter(student),
     ...sharedFilter,
     ...(hasRangeEnded && ANY_DATE),
-    level: student.levelCode,
     ...levelFilters[student.id],
   };
 

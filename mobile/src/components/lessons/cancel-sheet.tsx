@@ -5,7 +5,7 @@ import { isCancellable, useCancelBooking } from "@/hooks/use-cancel-booking";
 import { useWriteDisabledReason } from "@/hooks/use-connection";
 import { useNow } from "@/hooks/use-now";
 import { formatDateTime } from "@/lib/format-datetime";
-import { formatError } from "@/services/api/error-message";
+import { getErrorMessage } from "@/services/api/error-message";
 import type { Booking } from "@/types/api";
 
 import { RefundSummary } from "./refund-summary";
@@ -18,7 +18,7 @@ interface CancelSheetProps {
 }
 
 export function CancelSheet({ booking, visible, onClose }: CancelSheetProps): ReactElement {
-  const mutation = useCancelBooking(booking.id);
+  const mutation = useCancelBooking(booking);
   const offlineReason = useWriteDisabledReason("cancel");
   const now = useNow();
   // The booking's state closes the sheet, so it also closes when only the reply was lost.
@@ -38,7 +38,7 @@ export function CancelSheet({ booking, visible, onClose }: CancelSheetProps): Re
       cancelLabel="Keep lesson"
       destructive
       pending={mutation.isPending}
-      error={mutation.error && formatError(mutation.error)}
+      error={mutation.error && getErrorMessage(mutation.error)}
       disabledReason={
         isTooLate
           ? `Cancelling closed on ${formatDateTime(booking.cancelDeadline)}.`

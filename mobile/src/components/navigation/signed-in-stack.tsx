@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { EndSessionButton } from "@/components/auth/end-session-button";
 import { MessagingEffects } from "@/components/messages/messaging-effects";
 import { NotificationEffects } from "@/components/notifications/notification-effects";
+import { QueryEffects } from "@/components/query/query-effects";
 import { QueryState } from "@/components/query/query-state";
 import { ListSkeleton } from "@/components/ui/list-skeleton";
-import { useOfflinePrefetch } from "@/hooks/prefetch/use-offline-prefetch";
 import { MeContext, useMeQuery } from "@/hooks/use-me";
 import { useServices } from "@/hooks/use-services";
 
@@ -16,7 +16,6 @@ import { renderGuardedRoute } from "./route-guard";
 export function SignedInStack(): ReactElement {
   const { session } = useServices();
   const meQuery = useMeQuery();
-  useOfflinePrefetch(meQuery.data, meQuery.dataUpdatedAt);
 
   // Sign-in caches /me, so it is missing only after the stored cache was dropped.
   if (!meQuery.data) {
@@ -34,6 +33,7 @@ export function SignedInStack(): ReactElement {
       <AppStack screenLayout={renderGuardedRoute} />
       <MessagingEffects />
       <NotificationEffects />
+      <QueryEffects meUpdatedAt={meQuery.dataUpdatedAt} />
     </MeContext>
   );
 }

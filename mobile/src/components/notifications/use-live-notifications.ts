@@ -7,6 +7,7 @@ import { usePushPermissionStatus } from "@/hooks/use-push-permission";
 import { useInvalidate, useRefresh } from "@/hooks/use-refresh";
 import { useIsRelayed } from "@/hooks/use-reminders";
 import { useServices } from "@/hooks/use-services";
+import { invalidateStudentRoots } from "@/services/cache/query-client";
 import { queryRoots } from "@/services/cache/query-roots";
 import { AFFECTED_QUERY_ROOTS } from "@/services/notifications/affected-query-roots";
 import type { SocketStatus } from "@/services/socket/socket-client";
@@ -21,7 +22,7 @@ const SILENT_PATHNAMES: Partial<Record<NotificationKind, string[]>> = {
 
 /** Refreshes the data that a `notification.new` socket event concerns, and alerts the user. */
 export function useLiveNotifications(): void {
-  const { gateways, socket } = useServices();
+  const { gateways, queryClient, socket } = useServices();
   const invalidate = useInvalidate();
   const refresh = useRefresh();
   const isForeground = useIsForeground();
@@ -30,8 +31,10 @@ export function useLiveNotifications(): void {
   const pathname = usePathname();
 
   const handleEvent = useEffectEvent(({ notification, shouldAlert }: NotificationNewEvent) => {
-    const { id, kind, title, body } = notification;
-    void invalidate(queryRoots.notifications, ...AFFECTED_QUERY_ROOTS[kind]);
+    const { id, kind, title, body, studentId } = notification;
+    const roots = [queryRoots.notifications, ...AFFECTED_QUERY_ROOTS[kind]];
+    if (studentId) void invalidateStudentRoots(queryClient, roots, [studentId]);
+    else void invalidate(...roots);
     const isOnScreen = isForeground && SILENT_PATHNAMES[kind]?.includes(pathname);
     if (!shouldAlert || isOnScreen) {
       return;

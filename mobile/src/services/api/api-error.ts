@@ -48,6 +48,11 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** True when the request did not get through, unlike a 429 or 5xx, which can concern one route. */
+export function isConnectionFailure(error: unknown): boolean {
+  return error instanceof ApiError && UNAVAILABLE_CODES.includes(error.code) && error.status < 400;
+}
+
 /** True when the server gave no decision, so the same request can succeed later. */
 export function isServerUnavailable(error: unknown): boolean {
   return (

@@ -6,7 +6,7 @@ import { type Persister, persistQueryClient } from "@tanstack/react-query-persis
 import type { Me } from "@/types/api";
 
 import { CACHE_VERSION, deserializeCache, serializeCache } from "./cache-format";
-import { queryRoots, TRANSIENT_QUERY_ROOTS } from "./query-roots";
+import { hasRoot, queryRoots, TRANSIENT_QUERY_ROOTS } from "./query-roots";
 
 const STORAGE_KEY_PREFIX = "query-cache:";
 
@@ -67,6 +67,6 @@ export function createAccountCache(queryClient: QueryClient): AccountCache {
 }
 
 // The default stores only successful queries, so one failed refetch would drop offline data.
-function shouldStoreQuery({ queryKey, state }: Query): boolean {
-  return state.data !== undefined && !TRANSIENT_QUERY_ROOTS.some((root) => root === queryKey[0]);
+function shouldStoreQuery(query: Query): boolean {
+  return query.state.data !== undefined && !hasRoot(query, TRANSIENT_QUERY_ROOTS);
 }

@@ -28,7 +28,7 @@ const persistedClientSchema = z.custom<PersistedClient>(
   (value) => storedCacheSchema.safeParse(value).success,
 );
 
-/** Keeps `/me`, then the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
+/** Keeps the queries that fit in `MAX_CACHE_LENGTH`, by priority and then by update time. */
 export function serializeCache(client: PersistedClient): string {
   const queries: StoredQuery[] = [];
   let remainingLength = MAX_CACHE_LENGTH;
@@ -53,7 +53,7 @@ export function deserializeCache(text: string): PersistedClient {
   );
 }
 
-/** A stored query is successful, whatever its last fetch was, and refetches on first use. */
+/** A stored query is successful, whatever its last fetch was. */
 function prepareQuery(query: StoredQuery): StoredQuery {
   const { data } = query.state;
   return {
@@ -66,7 +66,6 @@ function prepareQuery(query: StoredQuery): StoredQuery {
       fetchFailureCount: 0,
       fetchFailureReason: null,
       fetchMeta: null,
-      isInvalidated: true,
     },
   };
 }
@@ -79,9 +78,14 @@ function trimPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<u
 }
 
 function compareByPriority(first: StoredQuery, second: StoredQuery): number {
-  return getPriority(second) - getPriority(first);
+  return (
+    getPriority(second) - getPriority(first) ||
+    second.state.dataUpdatedAt - first.state.dataUpdatedAt
+  );
 }
 
-function getPriority({ queryKey, state }: StoredQuery): number {
-  return queryKey[0] === queryRoots.me ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
+/** Upcoming lessons and cards are fetched first, so by update time alone they would be dropped first. */
+function getPriority({ queryKey, meta }: StoredQuery): number {
+  if (queryKey[0] === queryRoots.me) return 2;
+  return meta?.refetchWhenInactive ? 1 : 0;
 }
