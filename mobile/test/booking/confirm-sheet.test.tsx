@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { addPunchCard } from "../../dev/server/billing/punch-cards";
 import { studentIds } from "../../dev/server/state/accounts";
-import { applyFilter, getSlotRow, pressAndDismiss, renderWithSlots } from "./helpers";
+import { applyFilter, getSlotRow, renderWithSlots } from "./helpers";
 
 const MONEY_PRICE = { priceCredits: null, priceCents: 6800 };
 
@@ -15,7 +15,7 @@ async function openSheet(...parameters: Parameters<typeof renderWithSlots>) {
 test("the sheet opens before the quote arrives, and cannot confirm until then", async () => {
   await openSheet([{}], { arrange: ({ server }) => server.holdReplies("POST /quotes") });
 
-  expect(screen.getByText("Moguls · 10:00 – 12:00")).toBeOnTheScreen();
+  expect(screen.getByText("10:00 – 12:00")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Checking the price" })).toBeDisabled();
 });
 
@@ -79,7 +79,7 @@ test("insufficient credits lead to a message to the center", async () => {
   const app = await openSheet([{ priceCredits: 8 }]);
   expect(screen.getByRole("alert")).toHaveTextContent(/Not enough credits/);
 
-  await pressAndDismiss(app, "Message the center");
+  await app.pressAndDismiss("Message the center");
 
   expect(screen).toHavePathname("/messages");
 });
@@ -96,7 +96,7 @@ test("a failed quote can be retried", async () => {
 
 test("a reopened sheet quotes again", async () => {
   const app = await openSheet();
-  await pressAndDismiss(app, "Close");
+  await app.pressAndDismiss("Close");
   getSlotRow(app).priceCredits = 2;
 
   await app.press(/^Moguls/);

@@ -72,7 +72,7 @@ describe("updates", () => {
   test("an account with no entries sees the empty state", async () => {
     await renderApp({ url, signedInAs: STUDENT_EMAIL });
 
-    expect(screen.getByText("Nothing here yet")).toBeOnTheScreen();
+    expect(screen.getByText("No updates yet")).toBeOnTheScreen();
   });
 });
 
@@ -82,7 +82,7 @@ describe("reminders", () => {
 
     await app.press("Reminders", "tab");
 
-    const name = "Mia, Parallel turns, Sat 9 Jan, 10:00, Reminder: Today 10:00";
+    const name = "Mia, Parallel turns, Sat 9 Jan, 10:00, Reminder: Today, 10:00";
     expect(screen.getByRole("button", { name })).toBeOnTheScreen();
   });
 

@@ -12,7 +12,7 @@ test("Profile shows the account and its students", async () => {
   await app.press(/^Profile/);
 
   expect(screen.getByText("+43 660 555 0123")).toBeOnTheScreen();
-  expect(screen.getByText("Born 2016")).toBeOnTheScreen();
+  expect(screen.getByText("Blue 2 · Born 2016")).toBeOnTheScreen();
 });
 
 test("Profile omits a missing phone number", async () => {

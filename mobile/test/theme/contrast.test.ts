@@ -1,7 +1,7 @@
 import { getContrast } from "color2k";
 import fc from "fast-check";
 
-import { getContrastColor } from "@/theme/brand-color";
+import { getBrandGradient, getContrastColor } from "@/theme/brand-color";
 import { gradients } from "@/theme/gradients";
 import { fixedColors, palettes, type ColorName } from "@/theme/palette";
 import { tones } from "@/theme/tones";
@@ -39,12 +39,15 @@ describe("gradients", () => {
 });
 
 describe("getContrastColor", () => {
-  it("reaches a contrast of 4.5 on any brand color", () => {
+  it("reaches a contrast of 4.5 on every stop of any brand color's gradient", () => {
     const brandColors = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, "0")}`);
 
     fc.assert(
       fc.property(brandColors, (color) => {
-        expect(getContrast(color, getContrastColor(color))).toBeGreaterThanOrEqual(4.5);
+        const contrasts = getBrandGradient(color).colors.map((stop) =>
+          getContrast(stop, getContrastColor(color)),
+        );
+        expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
       }),
       { seed: 1, numRuns: 1000 },
     );

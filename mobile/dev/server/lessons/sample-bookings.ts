@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from "@/lib/datetime";
+import { HOUR_MS } from "@/lib/datetime";
 import type { Cancellation, Evaluation } from "@/types/api";
 
 import { getSampleDate } from "../billing/sample-dates";
@@ -85,12 +85,12 @@ function listSamples(): SampleBooking[] {
   const anna = { studentId: studentIds.anna, charge: buildCreditCharge(punchCardIds.anna) };
   const mia = { studentId: studentIds.mia, charge: buildCreditCharge(punchCardIds.mia) };
   const theo = { studentId: studentIds.theo, charge: buildCreditCharge(punchCardIds.theo) };
-  const currentMinute = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+  const currentHour = Math.floor(Date.now() / HOUR_MS) * HOUR_MS;
   return [
     {
       ...anna,
       id: bookingIds.annaSoon,
-      slot: { ...carving, startsAt: currentMinute + 5 * HOUR_MS },
+      slot: { ...carving, startsAt: currentHour + 5 * HOUR_MS },
     },
     { ...anna, id: bookingIds.annaLater, slot: { ...shortTurns, dayOffset: 6, time: "14:00" } },
     {

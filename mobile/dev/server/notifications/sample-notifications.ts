@@ -44,7 +44,7 @@ export function createSampleNotifications(): Notification[] {
     {
       kind: "reminder",
       title: "Theo’s lesson is today at 10:00",
-      body: `Snow garden, ${formatSampleDate(-2)}, 10:00. Meeting point: Magic carpet`,
+      body: `Snow garden, ${formatSampleDate(-2)}, 10:00. Meeting point: Kids’ area, yellow flag`,
       studentId: studentIds.theo,
       targetId: bookingIds.theoUnevaluated,
       createdAt: getSampleTime(-2, "08:00"),

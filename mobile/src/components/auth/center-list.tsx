@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { CenterLogo } from "@/components/center/center-logo";
 import { QueryState } from "@/components/query/query-state";
@@ -76,7 +77,11 @@ export function CenterList({
           <ListRow
             title={center.name}
             subtitle={center.town}
-            leading={<CenterLogo center={center} size={48} />}
+            leading={
+              <View className="py-1">
+                <CenterLogo center={center} size={48} />
+              </View>
+            }
             hasChevron
             onPress={() => onSelect(center)}
           />

@@ -28,10 +28,7 @@ export function SignInHero({ center, hasTagline }: SignInHeroProps): ReactElemen
     <>
       <StatusBar style={hasLightText ? "light" : "dark"} />
       <View className="grow-[3]" style={{ minHeight: insets.top + mountainsHeight }}>
-        <Gradient
-          gradient={{ ...getBrandGradient(center.brandColor), locations: [0, 0.15, 1] }}
-          direction="vertical"
-        />
+        <Gradient gradient={getBrandGradient(center.brandColor)} direction="vertical" />
         <Mountains width={width} height={mountainsHeight} />
       </View>
       <View className="grow items-center px-page pb-4">

@@ -29,7 +29,7 @@ export function InvoiceList(): ReactElement {
           <EmptyState
             illustration="wallet"
             title="No invoices yet"
-            message="When the center bills you for a lesson, card or rental, you’ll find it here."
+            message="Invoices for lessons, cards and rentals will appear here."
           />
         }
       />

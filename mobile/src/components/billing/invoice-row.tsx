@@ -20,17 +20,22 @@ export function InvoiceRow({ invoice }: { invoice: Invoice }): ReactElement {
   const date = formatDate(invoice.issuedOn, "longWithYear");
   const amount = formatMoney(invoice.amountCents, invoice);
   const balance = formatBalance(invoice);
+  const summary = (
+    <>
+      <Text variant="rowTitle">{amount}</Text>
+      <StatusBadge {...getInvoiceBadge(invoice)} />
+    </>
+  );
   return (
     <ListRow
       title={invoice.number}
       subtitle={[date, balance]}
       trailing={
-        <View
-          className={isNarrow ? "items-end gap-1 py-1" : "flex-row-reverse items-center gap-2.5"}
-        >
-          <Text variant="rowTitle">{amount}</Text>
-          <StatusBadge {...getInvoiceBadge(invoice)} />
-        </View>
+        isNarrow ? (
+          summary
+        ) : (
+          <View className="flex-row-reverse items-center gap-2.5">{summary}</View>
+        )
       }
       label={joinLabel([`Invoice ${invoice.number}`, date, amount, invoice.status, balance])}
       onPress={() => router.navigate(`/invoice/${invoice.id}`)}

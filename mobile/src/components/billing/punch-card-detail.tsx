@@ -53,7 +53,7 @@ function CreditHistory({ card }: { card: PunchCard }): ReactElement {
         <EmptyState
           illustration="calendar"
           title="Not used yet"
-          message="Each charge and refund on this card will be listed here."
+          message="Each charge and refund on this card will appear here."
         />
       }
     />

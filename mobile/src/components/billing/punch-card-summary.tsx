@@ -43,7 +43,7 @@ export function PunchCardSummary({ card }: { card: PunchCard }): ReactElement {
         </Text>
       </View>
       {isActive && <CreditDots creditsLeft={card.creditsLeft} total={card.total} />}
-      <IconText icon={CalendarClock} weight="medium" tone="muted">
+      <IconText icon={CalendarClock} weight="medium" tone="muted" className="w-4/5">
         {formatExpiry(card, isNarrow ? "shortWithYear" : "longWithYear")}
       </IconText>
     </View>

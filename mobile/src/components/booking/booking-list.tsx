@@ -38,7 +38,7 @@ export function BookingList({ student }: { student: Student }): ReactElement {
         <EmptyState
           illustration="calendar"
           title="No bookings yet"
-          message={`${student.firstName}’s booked, attended and cancelled lessons will show here.`}
+          message={`${student.firstName}’s booked, attended and cancelled lessons will appear here.`}
           action={newLessonAction}
         />
       }

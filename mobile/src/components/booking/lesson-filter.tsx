@@ -21,9 +21,10 @@ export function LessonFilter({ filter, updateFilter }: SlotFilterControl): React
   const levelOptions = useMe().levels.map(({ code, name }) => ({ value: code, label: name }));
   const sheet = useSheet();
   const [draft, setDraft] = useState(filter);
+  // The level is set from the start, so it comes first and stays in view on a narrow phone.
   const chips = [
-    { name: "Discipline", selection: filter.discipline && DISCIPLINE_LABELS[filter.discipline] },
     { name: "Level", selection: levelOptions.find(({ value }) => value === filter.level)?.label },
+    { name: "Discipline", selection: filter.discipline && DISCIPLINE_LABELS[filter.discipline] },
   ];
 
   const editFilter = () => {

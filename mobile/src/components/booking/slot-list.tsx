@@ -98,7 +98,7 @@ export function SlotList({ renderSlot, bottomInset }: SlotListProps): ReactEleme
       }
       skeleton={<ListSkeleton />}
       empty={<NoSlots {...filterControl} />}
-      offlineMessage="Free places change all the time, so finding a lesson needs a connection."
+      offlineMessage="Places fill up all the time, so finding a lesson needs a connection."
     />
   );
 }

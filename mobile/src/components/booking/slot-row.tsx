@@ -78,7 +78,7 @@ export function SlotRow({ slot, checked, onPress }: SlotRowProps): ReactElement 
           <Text variant="secondary" tone="muted">
             {joinDetails(details)}
           </Text>
-          <Text variant="secondary" tone="muted" numberOfLines={1}>
+          <Text variant="secondary" tone="muted" numberOfLines={2}>
             {slot.meetingPoint}
           </Text>
         </View>

@@ -53,6 +53,7 @@ export function AddToCalendarButton(props: AddToCalendarButtonProps): ReactEleme
       {eventForm.data === "denied" && (
         <InlineNotice
           tone="danger"
+          title="Calendar access is off"
           message="Allow Slopeday to add events to your calendar, then try again."
           action={{ label: "Open settings", onPress: () => void links.openSettings() }}
         />

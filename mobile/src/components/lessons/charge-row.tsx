@@ -24,7 +24,7 @@ export function ChargeRow({ booking }: { booking: Booking }): ReactElement {
         leading={<IconTile icon={Ticket} tone="primary" />}
         title={formatCount(charge.credits, "credit")}
         subtitle={punchCard.name}
-        value={isRefunded ? "Returned" : undefined}
+        value={isRefunded ? "Refunded" : undefined}
         onPress={
           canOpenPunchCard ? () => router.navigate(`/punch-card/${punchCard.id}`) : undefined
         }

@@ -35,14 +35,14 @@ export function LessonOverview({ booking, now }: LessonOverviewProps): ReactElem
   return (
     <View>
       <View className="gap-3">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <View className="shrink">
-            <Text role="heading" variant="title">
+        <View className="gap-0.5">
+          <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-2 gap-y-1">
+            <Text role="heading" variant="title" className="shrink">
               {slot.title}
             </Text>
-            <Text tone="muted">{joinDetails([date, formatTimeRange(slot.start, slot.end)])}</Text>
+            <StatusBadge {...BOOKING_STATE_BADGES[state]} />
           </View>
-          <StatusBadge {...BOOKING_STATE_BADGES[state]} />
+          <Text weight="medium">{joinDetails([date, formatTimeRange(slot.start, slot.end)])}</Text>
         </View>
         {cancellation && <CancellationNotice cancellation={cancellation} charge={booking.charge} />}
         {evaluation && (
@@ -51,7 +51,7 @@ export function LessonOverview({ booking, now }: LessonOverviewProps): ReactElem
         {awaitsEvaluation && (
           <InlineNotice
             title="No evaluation yet"
-            message={`If ${slot.instructorFirstName} writes one, it will show here.`}
+            message={`If ${slot.instructorFirstName} writes one, it will appear here.`}
           />
         )}
       </View>

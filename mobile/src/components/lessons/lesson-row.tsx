@@ -15,20 +15,13 @@ import { openLesson } from "./open-lesson";
 
 interface LessonRowProps {
   booking: Booking;
-  /** Adds the date, for a list whose section labels do not name the month. */
-  showMonth?: boolean;
   /** For a list that spans students. */
   studentName?: string;
   /** Replaces the date tile. */
   leading?: ReactNode;
 }
 
-export function LessonRow({
-  booking,
-  showMonth = false,
-  studentName,
-  leading,
-}: LessonRowProps): ReactElement {
+export function LessonRow({ booking, studentName, leading }: LessonRowProps): ReactElement {
   const isNarrow = useIsNarrow();
   const { slot, cancellation } = booking;
   const badge = BOOKING_STATE_BADGES[booking.state];
@@ -56,7 +49,7 @@ export function LessonRow({
       <View className="flex-1 gap-px">
         <Text variant="rowTitle">{joinDetails([studentName, timeRange])}</Text>
         <Text variant="secondary" tone="muted">
-          {joinDetails([showMonth && formatDate(slot.start, "shortWithYear"), ...details])}
+          {joinDetails(details)}
         </Text>
         <Text variant="secondary" tone="muted">
           {slot.meetingPoint}

@@ -22,13 +22,13 @@ export function NoLessons({ period, studentName }: NoLessonsProps): ReactElement
     <EmptyState
       illustration="calendar"
       title="No upcoming lessons"
-      message={`${studentName}’s next lesson and its meeting point will show here.`}
+      message={`${studentName}’s next lesson and its meeting point will appear here.`}
       {...actions}
     />
   ) : (
     <EmptyState
       title="No completed lessons yet"
-      message={`${studentName}’s past lessons and evaluations will show here.`}
+      message={`${studentName}’s past lessons and evaluations will appear here.`}
       {...actions}
     />
   );

@@ -49,16 +49,14 @@ export function Composer({ onSend }: { onSend: () => void }): ReactElement {
       )}
       <View className="flex-row items-end gap-2">
         <AddPhotoButton />
-        <View className="min-h-11 flex-1 justify-center rounded-sheet border border-border bg-card">
-          <TextInput
-            multiline
-            label="Message"
-            placeholder={isNarrow ? "Message" : "Message the ski center"}
-            value={text}
-            onChangeText={outbox.setDraftText}
-            className="max-h-32 px-4 py-2.5"
-          />
-        </View>
+        <TextInput
+          multiline
+          label="Message"
+          placeholder={isNarrow ? "Message" : "Message the ski center"}
+          value={text}
+          onChangeText={outbox.setDraftText}
+          className="max-h-32 min-h-11 flex-1 rounded-sheet border border-border bg-card px-4 py-2.5"
+        />
         <IconButton
           variant="primary"
           icon={ArrowUp}

@@ -16,7 +16,13 @@ export function HomeHeader(): ReactElement {
     <View className="gap-2 border-b border-border bg-card pb-2" style={{ paddingTop: insets.top }}>
       <View className="flex-row items-center gap-3 px-page pt-2">
         <CenterLogo center={center} size={36} />
-        <Text variant="rowTitle" role="heading" numberOfLines={1} className="flex-1">
+        <Text
+          variant="rowTitle"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1"
+        >
           {center.name}
         </Text>
         <InboxBell />

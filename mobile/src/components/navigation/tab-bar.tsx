@@ -8,6 +8,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
+import { EdgeFade } from "@/components/ui/edge-fade";
 import { TAB_LIST_PROPS } from "@/components/ui/tab-list-props";
 import { useTabBarLayout } from "@/components/ui/use-tab-bar-layout";
 import { useCenter } from "@/hooks/use-me";
@@ -36,28 +37,37 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
     return null;
   }
   return (
-    <View
-      {...TAB_LIST_PROPS}
-      className="absolute inset-x-3.5 flex-row rounded-tab-bar border border-border bg-card px-2"
-      style={[shadows.floating, { bottom: bottomOffset, height: TAB_BAR_HEIGHT }]}
-    >
-      {state.routes.map(({ key, name }, index) => {
-        const tab = isRouteAvailable(name, features) && TABS[name];
-        return (
-          tab && (
-            <TabButton
-              key={key}
-              {...tab}
-              selected={index === state.index}
-              unreadCount={name === "messages" ? unreadMessageCount : 0}
-              onPress={() => {
-                navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
-                navigation.navigate(name);
-              }}
-            />
-          )
-        );
-      })}
-    </View>
+    <>
+      {/* Hides the rows that would show between the bar and the bottom of the screen. */}
+      <View
+        className="absolute inset-x-0 bottom-0 bg-background"
+        style={{ height: bottomOffset + TAB_BAR_HEIGHT / 2 }}
+      >
+        <EdgeFade color="background" height={TAB_BAR_HEIGHT / 2} />
+      </View>
+      <View
+        {...TAB_LIST_PROPS}
+        className="absolute inset-x-3.5 flex-row rounded-tab-bar border border-border bg-card px-2"
+        style={[shadows.floating, { bottom: bottomOffset, height: TAB_BAR_HEIGHT }]}
+      >
+        {state.routes.map(({ key, name }, index) => {
+          const tab = isRouteAvailable(name, features) && TABS[name];
+          return (
+            tab && (
+              <TabButton
+                key={key}
+                {...tab}
+                selected={index === state.index}
+                unreadCount={name === "messages" ? unreadMessageCount : 0}
+                onPress={() => {
+                  navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+                  navigation.navigate(name);
+                }}
+              />
+            )
+          );
+        })}
+      </View>
+    </>
   );
 }

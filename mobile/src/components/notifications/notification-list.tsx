@@ -64,7 +64,7 @@ export function NotificationList(): ReactElement {
       empty={
         <EmptyState
           illustration="inbox"
-          title="Nothing here yet"
+          title="No updates yet"
           message="Reminders and news about your lessons, bookings and payments will appear here."
           secondaryAction={{
             label: "Choose your notifications",

@@ -20,7 +20,7 @@ interface ReminderRowProps {
 export function ReminderRow({ reminder, today }: ReminderRowProps): ReactElement {
   const { studentId, studentName, bookingId, lessonTitle, lessonStart, dueAt } = reminder;
   const selectStudent = useSelectStudent();
-  const dueLabel = `Reminder: ${formatRelativeDate(dueAt, today, "weekday")} ${formatTime(dueAt)}`;
+  const dueLabel = `Reminder: ${formatRelativeDate(dueAt, today, "short")}, ${formatTime(dueAt)}`;
   return (
     <Pressable
       role="button"

@@ -7,6 +7,8 @@ import { formatDate } from "@/lib/format-datetime";
 import { joinDetails } from "@/lib/text";
 import type { Progress } from "@/types/api";
 
+const MAX_SHORT_NAME_LENGTH = 10;
+
 export function LevelCard({
   progress: { levels, levelCode },
 }: {
@@ -16,14 +18,15 @@ export function LevelCard({
   const level = levels[levelIndex];
   const nextLevel = levels[levelIndex + 1];
   if (!level) return null;
+  const isNameLong = level.name.length > MAX_SHORT_NAME_LENGTH;
 
   return (
-    <GradientCard>
+    <GradientCard wideText={isNameLong}>
       <Text variant="label">
         {joinDetails(["Current level", `${levelIndex + 1} of ${levels.length}`])}
       </Text>
-      <Text variant="figure">{level.name}</Text>
       <View className="w-4/5">
+        <Text variant={isNameLong ? "heading" : "figure"}>{level.name}</Text>
         {level.reachedOn !== null && (
           <Text weight="medium">Since {formatDate(level.reachedOn, "longWithYear")}</Text>
         )}

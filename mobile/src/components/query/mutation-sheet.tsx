@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { showToast } from "@/components/ui/toast";
 import { useSheet } from "@/components/ui/use-sheet";
-import { formatError } from "@/services/api/error-message";
+import { getErrorMessage } from "@/services/api/error-message";
 
 interface MutationSheetProps {
   mutation: UseMutationResult<unknown, Error, void>;
@@ -34,7 +34,7 @@ export function MutationSheet({
       {...sheet.props}
       destructive
       pending={mutation.isPending}
-      error={mutation.error && formatError(mutation.error)}
+      error={mutation.error && getErrorMessage(mutation.error)}
       onConfirm={() => mutation.mutate(undefined, { onSuccess: handleSuccess })}
     />
   );

@@ -4,7 +4,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { OfflineState } from "@/components/ui/offline-state";
 import { hasErrorCode } from "@/services/api/api-error";
-import { getErrorMessage } from "@/services/api/error-message";
+import { formatError, getErrorMessage } from "@/services/api/error-message";
 
 export interface QueryResult<Data> {
   data: Data | undefined;
@@ -40,7 +40,7 @@ export function QueryState<Data>({
     return <OfflineState message={offlineMessage} onRetry={refetch} />;
   }
   if (error) {
-    return <ErrorState message={getErrorMessage(error).message} onRetry={refetch} />;
+    return <ErrorState message={formatError(error)} onRetry={refetch} />;
   }
   return skeleton;
 }

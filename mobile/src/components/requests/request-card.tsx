@@ -2,7 +2,6 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { DISCIPLINE_LABELS } from "@/components/lessons/lesson-labels";
 import { openLesson } from "@/components/lessons/open-lesson";
 import { Card } from "@/components/ui/card";
 import { CardFooter } from "@/components/ui/card-footer";
@@ -13,7 +12,7 @@ import { useWriteDisabledReason } from "@/hooks/use-connection";
 import { formatDate } from "@/lib/format-datetime";
 import type { LessonRequest } from "@/types/api";
 
-import { formatDateList, REQUEST_STATE_TONES } from "./request-labels";
+import { formatDateList, REQUEST_STATE_TONES, REQUEST_TITLES } from "./request-labels";
 
 interface RequestCardProps {
   request: LessonRequest;
@@ -34,7 +33,7 @@ export function RequestCard({ request, onWithdraw }: RequestCardProps): ReactEle
     <Card variant="rows" className="mb-3">
       <View accessible className="gap-1.5 py-3.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="rowTitle">{DISCIPLINE_LABELS[request.discipline]} lesson</Text>
+          <Text variant="rowTitle">{REQUEST_TITLES[request.discipline]}</Text>
           <StatusBadge label={state} tone={REQUEST_STATE_TONES[state]} />
         </View>
         <IconText icon={CalendarDays}>{formatDateList(request.preferredDates)}</IconText>

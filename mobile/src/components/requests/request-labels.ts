@@ -1,7 +1,13 @@
 import type { StatusBadgeProps } from "@/components/ui/status-badge";
 import { addDays, type DateRange } from "@/lib/datetime";
 import { formatDateRange } from "@/lib/format-datetime";
-import type { LessonRequestState } from "@/types/api";
+import type { Discipline, LessonRequestState } from "@/types/api";
+
+export const REQUEST_TITLES: Record<Discipline, string> = {
+  ski: "Ski lesson",
+  snowboard: "Snowboard lesson",
+  other: "Other discipline",
+};
 
 export const REQUEST_STATE_TONES: Record<LessonRequestState, StatusBadgeProps["tone"]> = {
   Pending: "warning",

@@ -59,7 +59,7 @@ function EmptyPeriod({ lessons, period, onSelectDate }: ScheduleAgendaProps): Re
       message={
         nextDate
           ? `The next lesson is on ${formatDate(nextDate, "weekdayLong")}.`
-          : "Nobody has a later lesson booked either."
+          : "Nobody has a lesson coming up."
       }
       action={
         nextDate

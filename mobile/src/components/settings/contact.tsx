@@ -17,7 +17,9 @@ export function Contact(): ReactElement {
   return (
     <DataScreen title="Contact" footer={<Button {...contactAction} />}>
       <GradientCard brandColor={center.brandColor} mountains="small">
-        <CenterLogo center={center} size={48} />
+        <View className="self-start rounded-[15px] bg-white p-0.5">
+          <CenterLogo center={center} size={48} />
+        </View>
         <View className="mt-4 gap-0.5">
           <Text role="heading" variant="heading">
             {center.name}

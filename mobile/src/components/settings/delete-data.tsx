@@ -8,7 +8,7 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ListSkeleton } from "@/components/ui/list-skeleton";
 import { useWriteDisabledReason } from "@/hooks/use-connection";
 import { useCreateDeletionRequest, useDeletionRequest } from "@/hooks/use-deletion-request";
-import { formatError } from "@/services/api/error-message";
+import { getErrorMessage } from "@/services/api/error-message";
 
 import { DeletionDetails, RESPONSE_DAY_COUNT } from "./deletion-details";
 
@@ -43,7 +43,7 @@ export function DeleteData(): ReactElement {
         confirmLabel="Send request"
         cancelLabel="Keep my data"
         pending={creation.isPending}
-        error={creation.error && formatError(creation.error)}
+        error={creation.error && getErrorMessage(creation.error)}
         disabledReason={disabledReason}
         onConfirm={() => creation.mutate()}
         onClose={() => setIsConfirming(false)}

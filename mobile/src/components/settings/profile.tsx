@@ -10,7 +10,6 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { SectionLabel } from "@/components/ui/section-label";
-import { StatusBadge } from "@/components/ui/status-badge";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/hooks/use-me";
 import { joinDetails } from "@/lib/text";
@@ -47,9 +46,12 @@ export function Profile(): ReactElement {
               <ListRow
                 key={id}
                 title={firstName}
-                subtitle={joinDetails([isSelf && "You", birthYear !== null && `Born ${birthYear}`])}
+                subtitle={joinDetails([
+                  isSelf && "You",
+                  levelName,
+                  birthYear !== null && `Born ${birthYear}`,
+                ])}
                 leading={<Avatar name={firstName} colorIndex={index} size={40} />}
-                trailing={<StatusBadge label={levelName} tone="neutral" />}
               />
             ))}
           </Card>

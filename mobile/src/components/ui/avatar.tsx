@@ -8,7 +8,7 @@ import { Text } from "./text";
 import { TintedView } from "./tinted-view";
 
 const AVATAR_TONES: readonly Tone[] = ["info", "warning", "success", "danger", "primary"];
-const LARGE_SIZE = 48;
+const INITIAL_SIZE_RATIO = 0.42;
 
 interface AvatarProps {
   name: string;
@@ -35,10 +35,10 @@ export function Avatar({
     >
       {selected && <Gradient gradient={gradients.button} />}
       <Text
-        variant={size >= LARGE_SIZE ? "heading" : "body"}
         weight="bold"
         tone={selected ? "onSolid" : tone}
         allowFontScaling={false}
+        style={{ fontSize: Math.round(size * INITIAL_SIZE_RATIO), lineHeight: undefined }}
       >
         {getInitial(name)}
       </Text>

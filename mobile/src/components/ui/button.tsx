@@ -23,7 +23,7 @@ const VARIANTS = {
   primary: { surface: "bg-solid", tone: "onSolid" },
   outline: { surface: "border border-graphic-soft bg-card", tone: "default" },
   plain: { surface: "bg-transparent", tone: "primary" },
-  danger: { surface: "bg-danger-tint", tone: "danger" },
+  danger: { surface: "bg-alert", tone: "onSolid" },
   black: { surface: "border border-graphic bg-charcoal", tone: "onSolid" },
 } satisfies Record<string, Appearance>;
 
@@ -67,7 +67,7 @@ export function Button({
   const textColor = useTextColor(tone);
 
   return (
-    <View className={clsx("gap-2", className)}>
+    <View className={clsx(variant !== "plain" && "gap-2", className)}>
       <Pressable
         role="button"
         label={accessibilityLabel}

@@ -35,8 +35,9 @@ export function CardRow({ position, children }: CardRowProps): ReactElement {
       )}
       style={isLast ? shadows.card : undefined}
     >
-      {!isFirst && <Divider />}
       {children}
+      {/* At the top, the divider would be covered by a recycled row that is drawn later. */}
+      {!isLast && <Divider />}
     </View>
   );
 }

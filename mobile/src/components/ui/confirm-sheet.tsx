@@ -14,7 +14,7 @@ interface ConfirmSheetProps extends Omit<SheetProps, "footer" | "dismissible"> {
   destructive?: boolean;
   pending?: boolean;
   /** Why the last attempt failed. */
-  error?: string | null;
+  error?: { title: string; message: string } | null;
   disabledReason?: string | null;
   onConfirm: () => void;
 }
@@ -37,7 +37,7 @@ export function ConfirmSheet({
       dismissible={!pending}
       footer={
         <>
-          {error ? <InlineNotice tone="danger" message={error} /> : null}
+          {error && <InlineNotice tone="danger" {...error} />}
           <Button
             label={confirmLabel}
             variant={destructive ? "danger" : "primary"}
@@ -54,7 +54,7 @@ export function ConfirmSheet({
         </>
       }
     >
-      <View className="gap-3 pb-1">
+      <View className="gap-3">
         {message ? <Text tone="muted">{message}</Text> : null}
         {children}
       </View>

@@ -37,14 +37,13 @@ export function GradientCard({
   const { colors, shadows } = useTheme();
   const hasWideText = useIsNarrow() || wideText;
   const baseGradient = hasWideText ? gradients.wideCard : gradients.card;
-  const { colors: gradientColors } = brandColor ? getBrandGradient(brandColor) : baseGradient;
   const corners = attached ? "rounded-t-card" : "rounded-card";
   const shadow = brandColor ? shadows.card : shadows.primary;
 
   return (
     <View className={clsx(corners, className)} style={attached ? undefined : shadow}>
       <View className={clsx("overflow-hidden", corners)}>
-        <Gradient gradient={{ ...baseGradient, colors: gradientColors }} />
+        <Gradient gradient={brandColor ? getBrandGradient(brandColor) : baseGradient} />
         <Mountains width={MOUNTAIN_WIDTHS[hasWideText ? "small" : mountains]} />
         <SurfaceTextColorContext value={brandColor ? getContrastColor(brandColor) : colors.onSolid}>
           <View className="p-[18px]">{children}</View>

@@ -33,7 +33,8 @@ export function IconButton({
   className,
   ...action
 }: IconButtonProps): ReactElement {
-  const { surface, tone } = VARIANTS[variant];
+  const isPrimary = variant === "primary";
+  const { surface, tone } = VARIANTS[isPrimary && disabled ? "fill" : variant];
 
   return (
     <Pressable
@@ -49,7 +50,7 @@ export function IconButton({
           disabled && "opacity-40",
         )}
       >
-        {variant === "primary" && <Gradient gradient={gradients.button} />}
+        {isPrimary && !disabled && <Gradient gradient={gradients.button} />}
         <Icon icon={icon} size={21} tone={tone} />
       </View>
       <CountBadge count={badgeCount} className="absolute -right-1 -top-0.5" />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
@@ -64,11 +65,12 @@ export function InlineNotice({
             role="button"
             label={action.label}
             onPress={action.onPress}
-            className="-mb-2.5 min-h-11 min-w-11 justify-center self-start"
+            className="-mb-3 -mt-1 min-h-11 flex-row items-center gap-0.5 self-start"
           >
-            <Text weight="bold" tone={tone} className="underline">
+            <Text weight="bold" tone={tone} className="shrink">
               {action.label}
             </Text>
+            <Icon icon={ChevronRight} size={17} strokeWidth={2.5} tone={tone} />
           </Pressable>
         )}
       </View>

@@ -47,15 +47,15 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const isStacked = useIsNarrow(MIN_INLINE_WIDTH);
   const subtitleLines = [subtitle].flat().filter(Boolean);
-  const details = (
-    <>
+  const details = Boolean(value || trailing) && (
+    <View className={isStacked ? "items-start gap-1" : "items-end gap-1 py-1"}>
       {value ? (
         <Text variant="secondary" tone="muted">
           {value}
         </Text>
       ) : null}
       {trailing}
-    </>
+    </View>
   );
   const content = (
     <View className="min-h-14 flex-row items-center gap-3 py-2">

@@ -5,6 +5,7 @@ import { Calendar } from "react-native-calendars";
 import { CalendarContext, type CalendarOptions } from "./calendar-context";
 import { CalendarDay } from "./calendar-day";
 import { CalendarHeader } from "./calendar-header";
+import { useIsNarrow } from "./use-is-narrow";
 
 const MONDAY = 1;
 
@@ -17,6 +18,8 @@ interface MonthCalendarProps extends CalendarOptions {
 }
 
 export function MonthCalendar({ initialDate, ...options }: MonthCalendarProps): ReactElement {
+  const isNarrow = useIsNarrow();
+
   return (
     <CalendarContext value={options}>
       <Calendar
@@ -26,7 +29,7 @@ export function MonthCalendar({ initialDate, ...options }: MonthCalendarProps): 
         customHeader={CalendarHeader}
         dayComponent={CalendarDay}
         theme={CALENDAR_THEME}
-        style={styles.calendar}
+        style={[styles.calendar, isNarrow && styles.extended]}
       />
     </CalendarContext>
   );
@@ -36,9 +39,9 @@ const styles = StyleSheet.create({
   calendar: {
     // Fits the header and six weeks, so the arrows of a bottom sheet stay put between months.
     minHeight: 334,
-    // Extends into the parent's padding, so that seven 44-point days fit a 320-point sheet.
-    marginHorizontal: -14,
     paddingLeft: 0,
     paddingRight: 0,
   },
+  // Extends into the parent's padding, so that seven 44-point days fit a 320-point sheet.
+  extended: { marginHorizontal: -14 },
 });

@@ -1,11 +1,8 @@
-import { transparentize } from "color2k";
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 
-import { useTheme } from "@/theme/theme-context";
-
+import { EdgeFade } from "./edge-fade";
 import { useFooterPadding } from "./use-footer-padding";
 
 interface PinnedFooterProps {
@@ -15,17 +12,11 @@ interface PinnedFooterProps {
 
 /** Stays above the home bar and the keyboard. Scrolling content fades out at its top edge. */
 export function PinnedFooter({ onHeightChange, children }: PinnedFooterProps): ReactElement {
-  const { background } = useTheme().colors;
   const { paddingBottom, keyboardOffset } = useFooterPadding();
 
   return (
     <KeyboardStickyView offset={{ opened: -keyboardOffset }}>
-      <View className="pointer-events-none absolute inset-x-0 -top-4 h-4">
-        <LinearGradient
-          colors={[transparentize(background, 1), background]}
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+      <EdgeFade color="background" height={16} />
       <View
         className="gap-3 bg-background px-page pt-2"
         style={{ paddingBottom }}

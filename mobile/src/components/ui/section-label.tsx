@@ -16,7 +16,10 @@ interface SectionLabelProps {
 export function SectionLabel({ title, action, className }: SectionLabelProps): ReactElement {
   return (
     <View
-      className={clsx("flex-row flex-wrap items-center justify-between gap-x-3 pt-1", className)}
+      className={clsx(
+        "flex-row flex-wrap-reverse items-center justify-between gap-x-3 pt-1",
+        className,
+      )}
     >
       <Text role="heading" variant="label" tone="muted" className="shrink py-3.5">
         {title}

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { EdgeFade } from "./edge-fade";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 import { useFooterPadding } from "./use-footer-padding";
@@ -75,14 +76,19 @@ export function SheetPanel({
             </GestureDetector>
             <ScrollView
               className="grow-0"
-              contentContainerClassName="px-page pb-1"
+              contentContainerClassName="px-page pb-3"
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
             >
               {children}
-              {footer && !isFooterPinned ? <View className="gap-3 py-3">{footer}</View> : null}
+              {footer && !isFooterPinned ? <View className="gap-3 pt-4">{footer}</View> : null}
             </ScrollView>
-            {footer && isFooterPinned ? <View className="gap-3 px-page pt-3">{footer}</View> : null}
+            {footer && isFooterPinned ? (
+              <View className="gap-3 px-page pt-1">
+                <EdgeFade color="card" height={12} />
+                {footer}
+              </View>
+            ) : null}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -14,7 +14,7 @@ export interface StatusBadgeProps {
 
 export function StatusBadge({ label, tone, className }: StatusBadgeProps): ReactElement {
   return (
-    <TintedView tone={tone} className={clsx("rounded-full px-2.5 py-[3px]", className)}>
+    <TintedView tone={tone} className={clsx("max-w-full rounded-full px-2.5 py-[3px]", className)}>
       <Text variant="badge" tone={tone}>
         {label}
       </Text>

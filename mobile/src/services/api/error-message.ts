@@ -60,7 +60,7 @@ export function getRefusalMessage(refusal: BookingRefusal): ErrorMessage {
   return MESSAGES[refusal] ?? UNEXPECTED;
 }
 
-/** An error's words as one string, for a toast or a `ConfirmSheet`. */
+/** An error's words as one string. */
 export function formatError(error: unknown): string {
   const { title, message } = getErrorMessage(error);
   return `${title}. ${message}`;
