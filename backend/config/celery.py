@@ -9,7 +9,7 @@ app = Celery("slopeday")
 app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
 app.autodiscover_tasks(["slopeday.bookings.reminders"])
-# `expires` discards the runs that pile up while no worker is running.
+# `expires` discards the runs that accumulate while no worker is running.
 app.conf.beat_schedule = {
     "send-queued-emails": {
         "task": "slopeday.centers.tasks.send_queued_emails",

@@ -4,7 +4,7 @@ from django.utils.timezone import localtime
 from slopeday.billing.services.notifications import notify_overdue_invoices
 from slopeday.centers.models import Center
 
-# An invoice becomes overdue at local midnight, which is no time to notify anyone.
+# An invoice becomes overdue at local midnight, so its notification waits for this local hour.
 FIRST_NOTIFICATION_HOUR = 9
 
 

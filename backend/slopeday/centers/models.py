@@ -91,7 +91,7 @@ class Level(models.Model):
 
 
 class QueuedEmail(models.Model):
-    """An e-mail that outlasts an outage of the mail server. It is deleted once it is sent."""
+    """An e-mail that is stored until it is sent, so that a mail server outage cannot lose it."""
 
     center = models.ForeignKey(Center, models.CASCADE, related_name="queued_emails")
     recipient = models.EmailField(db_index=True)

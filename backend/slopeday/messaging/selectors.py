@@ -2,7 +2,6 @@ from django.db.models import QuerySet
 from django.utils.text import Truncator
 
 from slopeday.accounts.models import Account
-from slopeday.centers.models import Center
 from slopeday.messaging.models import Message, Thread
 
 PREVIEW_LENGTH = 140
@@ -14,11 +13,6 @@ def list_messages(*, account: Account) -> QuerySet[Message]:
 
 def list_unread_messages(*, account: Account, from_staff: bool) -> QuerySet[Message]:
     return account.messages.filter(from_staff=from_staff, read_at=None)
-
-
-def list_threads(*, center: Center) -> QuerySet[Thread]:
-    """Return the threads that staff have not read, then the others, each newest first."""
-    return center.threads.select_related("account", "last_message__attachment")
 
 
 def get_unread_count(*, account: Account) -> int:

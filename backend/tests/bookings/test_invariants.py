@@ -33,7 +33,7 @@ def select_row(rows, index):
     return [rows[index % len(rows)]] if rows else []
 
 
-def list_booked():
+def list_active_bookings():
     return Booking.objects.filter(state="Booked").select_related("slot").order_by("pk")
 
 
@@ -60,24 +60,24 @@ class BookingMachine(RuleBasedStateMachine):
 
     @rule(index=INDEXES, is_offer_lost=st.booleans())
     def cancel_as_account(self, index, is_offer_lost):
-        for booking in select_row(list_booked(), index):
+        for booking in select_row(list_active_bookings(), index):
             with nullcontext() if is_offer_lost else run_commit_hooks(), suppress(ServiceError):
                 cancel_booking(booking=booking)
 
     @rule(index=INDEXES, refund=st.booleans())
     def cancel_as_staff(self, index, refund):
-        for booking in select_row(list_booked(), index):
+        for booking in select_row(list_active_bookings(), index):
             with run_commit_hooks():
                 cancel_booking_as_staff(booking=booking, reason="Wind", refund=refund)
 
     @rule(student_index=st.integers(0, 3), slot_index=st.integers(0, 2))
-    def join_queue(self, student_index, slot_index):
+    def join_slot_waitlist(self, student_index, slot_index):
         student, slot = self.students[student_index], self.slots[slot_index]
         with run_commit_hooks(), suppress(ServiceError):
             join_waitlist(account=student.account, student_id=student.pk, slot_id=slot.pk)
 
     @rule(index=INDEXES)
-    def leave_queue(self, index):
+    def leave_slot_waitlist(self, index):
         for entry in select_row(list_entries("Waiting", "Offered"), index):
             with run_commit_hooks():
                 leave_waitlist(entry=entry)
@@ -105,7 +105,7 @@ class BookingMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_seats(self):
-        booked_slot_ids = list(list_booked().values_list("slot", flat=True))
+        booked_slot_ids = list(list_active_bookings().values_list("slot", flat=True))
         entries = list(WaitlistEntry.objects.values_list("slot", "state"))
         for slot in Slot.objects.all():
             assert slot.booked + slot.held <= slot.capacity
@@ -128,7 +128,7 @@ class BookingMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_overlaps(self):
-        for first, second in combinations(list_booked(), 2):
+        for first, second in combinations(list_active_bookings(), 2):
             if first.student_id == second.student_id:
                 assert first.slot.end <= second.slot.start or second.slot.end <= first.slot.start
 

@@ -118,26 +118,26 @@ def test_expired_offer_passes_on(slot, clock):
     assert list_states(slot) == ["Expired", "Offered"]
 
 
-def test_lapsed_offer_is_refused_before_the_task_runs(slot, entries, clock):
+def test_expired_offer_is_refused_before_the_task_runs(slot, entries, clock):
     free_seat(slot)
     clock.move_to(OFFER_EXPIRY)
     assert get_error(post_booking(entries[0].student, slot)) == (409, "slot_full")
 
 
-def test_lapsed_offer_reads_as_expired_before_the_task_runs(slot, entries, clock):
+def test_offer_past_its_deadline_reads_as_expired_before_the_task_runs(slot, entries, clock):
     free_seat(slot)
     clock.move_to(OFFER_EXPIRY)
     assert get_values(get_json(entries[0].student, "/waitlist"), "state") == ["Expired"]
 
 
-def test_lapsed_offer_does_not_mark_the_slot(slot, entries, clock):
+def test_expired_offer_does_not_mark_the_slot(slot, entries, clock):
     free_seat(slot)
     clock.move_to(OFFER_EXPIRY)
     [row] = get_json(entries[0].student, "/slots", includeFull="true")["results"]
     assert row["waitlistState"] is None
 
 
-def test_joining_after_a_lapsed_offer_goes_to_the_end(slot, entries, clock):
+def test_joining_after_an_expired_offer_goes_to_the_end(slot, entries, clock):
     free_seat(slot)
     clock.move_to(OFFER_EXPIRY)
     with run_commit_hooks():

@@ -5,7 +5,7 @@ import pytest
 from slopeday.centers.models import Feature
 from slopeday.common.errors import ServiceError
 from slopeday.messaging.models import Attachment, Message, Thread
-from slopeday.messaging.selectors import get_unread_count, list_threads
+from slopeday.messaging.selectors import get_unread_count
 from slopeday.messaging.services import (
     delete_thread,
     mark_read_by_account,
@@ -73,18 +73,6 @@ def test_reading_by_staff_leaves_their_own_reply_unread(account):
     thread = Thread.objects.get()
     assert (thread.staff_unread_count, thread.account_unread_count) == (0, 1)
     assert Message.objects.get(read_at=None).from_staff
-
-
-def test_lists_unread_threads_first_and_then_by_recency(center):
-    unread_account, older_account, newer_account = AccountFactory.create_batch(3, center=center)
-    create_account_message(unread_account)
-    create_staff_message(older_account)
-    create_staff_message(newer_account)
-    create_account_message(AccountFactory())
-
-    accounts = [thread.account for thread in list_threads(center=center)]
-
-    assert accounts == [unread_account, newer_account, older_account]
 
 
 @pytest.mark.parametrize("text", ["  ", "a" * 4001], ids=["blank", "too long"])

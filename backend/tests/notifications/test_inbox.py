@@ -97,12 +97,12 @@ def test_marking_all_affects_only_the_own_account(api_client, account, center):
 
 
 def test_repeated_key_replaces_the_entry_and_makes_it_unread(api_client, account):
-    notify_account(account, title="Lesson cancelled", key="storm")
+    notify_account(account, title="First reply", key="thread")
     mark_notifications_read(account=account)
 
-    notify_account(account, title="2 lessons cancelled", key="storm")
+    notify_account(account, title="Second reply", key="thread")
 
-    assert (list_titles(api_client), get_unread_count(api_client)) == (["2 lessons cancelled"], 1)
+    assert (list_titles(api_client), get_unread_count(api_client)) == (["Second reply"], 1)
 
 
 def test_overlong_title_is_truncated(account):

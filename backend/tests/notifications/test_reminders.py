@@ -52,20 +52,20 @@ def booking(clock, student):
     return BookingFactory(student=student, slot__start=LESSON_START)
 
 
-def deliver_at(clock, instant):
+def run_delivery_at(clock, instant):
     clock.move_to(instant.timestamp())
     run_delivery_tasks()
 
 
 def test_no_reminder_is_sent_early(booking, account, clock):
-    deliver_at(clock, LESSON_START - 24 * HOUR - timedelta(seconds=1))
+    run_delivery_at(clock, LESSON_START - 24 * HOUR - timedelta(seconds=1))
 
     assert list_reminder_titles(account) == []
 
 
 def test_reminders_are_sent_24_and_2_hours_before(booking, account, clock):
-    deliver_at(clock, LESSON_START - 24 * HOUR)
-    deliver_at(clock, LESSON_START - 2 * HOUR)
+    run_delivery_at(clock, LESSON_START - 24 * HOUR)
+    run_delivery_at(clock, LESSON_START - 2 * HOUR)
 
     assert list_reminder_titles(account) == [
         "Mia’s lesson is tomorrow at 13:00",
@@ -74,7 +74,7 @@ def test_reminders_are_sent_24_and_2_hours_before(booking, account, clock):
 
 
 def test_reminder_names_the_lesson_and_targets_the_booking(booking, account, clock):
-    deliver_at(clock, LESSON_START - 24 * HOUR)
+    run_delivery_at(clock, LESSON_START - 24 * HOUR)
 
     reminder = account.notifications.get(kind=NotificationKind.REMINDER)
     assert reminder.body == "Parallel turns, Tue 12 Jan, 13:00. Meeting point: Gondola base"
@@ -84,7 +84,7 @@ def test_reminder_names_the_lesson_and_targets_the_booking(booking, account, clo
 def test_account_holder_is_addressed_directly(account, clock):
     BookingFactory(student=StudentFactory(account=account, is_self=True), slot__start=LESSON_START)
 
-    deliver_at(clock, LESSON_START - 24 * HOUR)
+    run_delivery_at(clock, LESSON_START - 24 * HOUR)
 
     assert list_reminder_titles(account) == ["Your lesson is tomorrow at 13:00"]
 
@@ -100,7 +100,7 @@ def test_reminder_whose_time_had_passed_at_booking_is_skipped(student, account, 
     BookingFactory(student=student, slot__start=LESSON_START)
 
     run_delivery_tasks()
-    deliver_at(clock, LESSON_START - 2 * HOUR)
+    run_delivery_at(clock, LESSON_START - 2 * HOUR)
 
     assert list_reminder_titles(account) == ["Mia’s lesson is today at 13:00"]
 
@@ -108,27 +108,27 @@ def test_reminder_whose_time_had_passed_at_booking_is_skipped(student, account, 
 def test_preference_is_rechecked_when_the_reminder_is_due(booking, account, clock):
     Account.objects.update(notify_lessons=False)
 
-    deliver_at(clock, LESSON_START - 24 * HOUR)
+    run_delivery_at(clock, LESSON_START - 24 * HOUR)
 
     assert list_reminder_titles(account) == []
 
 
 @pytest.mark.parametrize("change_name", LESSON_CHANGES)
 def test_changed_lesson_gets_no_reminder_for_the_old_time(booking, account, clock, change_name):
-    deliver_at(clock, datetime(2027, 1, 12, 8, 10, tzinfo=ZURICH))
+    run_delivery_at(clock, datetime(2027, 1, 12, 8, 10, tzinfo=ZURICH))
     account.notifications.all().delete()
     LESSON_CHANGES[change_name](booking)
 
-    deliver_at(clock, LESSON_START - 2 * HOUR)
+    run_delivery_at(clock, LESSON_START - 2 * HOUR)
 
     assert list_reminder_titles(account) == []
 
 
 def test_moved_lesson_keeps_only_a_reminder_for_the_new_time(booking, account, clock):
-    deliver_at(clock, LESSON_START - 5 * HOUR)
+    run_delivery_at(clock, LESSON_START - 5 * HOUR)
     update_slot(slot=booking.slot, **LATER_TIMES)
 
-    deliver_at(clock, LATER_TIMES["start"] - 2 * HOUR)
+    run_delivery_at(clock, LATER_TIMES["start"] - 2 * HOUR)
 
     assert list_reminder_titles(account) == ["Mia’s lesson is today at 16:00"]
 
@@ -137,22 +137,22 @@ def test_cancellation_stops_a_reminder_that_awaits_a_relay_retry(booking, accoun
     run_delivery_tasks()
     create_push_device(account)
     relay.expect_oneshot_request("/push").respond_with_data(status=503)
-    deliver_at(clock, LESSON_START - 24 * HOUR)
+    run_delivery_at(clock, LESSON_START - 24 * HOUR)
     cancel_booking(booking=booking)
 
-    deliver_at(clock, LESSON_START - 23.5 * HOUR)
+    run_delivery_at(clock, LESSON_START - 23.5 * HOUR)
 
     assert [response.status_code for _, response in relay.log] == [503]
 
 
 def test_only_the_later_of_two_overdue_reminders_is_sent(booking, account, clock):
-    deliver_at(clock, LESSON_START - HOUR)
+    run_delivery_at(clock, LESSON_START - HOUR)
 
     assert list_reminder_titles(account) == ["Mia’s lesson is today at 13:00"]
 
 
 def test_no_reminder_is_sent_once_the_lesson_has_started(booking, account, clock):
-    deliver_at(clock, LESSON_START)
+    run_delivery_at(clock, LESSON_START)
 
     assert list_reminder_titles(account) == []
 
@@ -161,7 +161,7 @@ def test_one_run_sends_every_batch(booking, clock, monkeypatch):
     monkeypatch.setattr(batches, "BATCH_SIZE", 2)
     book_seats(booking.slot, 4)
 
-    deliver_at(clock, LESSON_START - 24 * HOUR)
+    run_delivery_at(clock, LESSON_START - 24 * HOUR)
 
     reminders = Notification.objects.filter(kind=NotificationKind.REMINDER, is_dispatched=True)
     assert reminders.count() == 5

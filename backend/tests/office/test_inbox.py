@@ -22,14 +22,15 @@ def thread_url(account):
     return f"/office/inbox/{account.pk}/"
 
 
-def test_unread_threads_come_first(office_client, center, account):
-    answered_account = AccountFactory(center=center)
-    create_account_message(account)
-    create_staff_message(answered_account)
+def test_threads_are_listed_unread_first_and_then_by_recency(office_client, center):
+    unread_account, older_account, newer_account = AccountFactory.create_batch(3, center=center)
+    create_account_message(unread_account)
+    create_staff_message(older_account)
+    create_staff_message(newer_account)
 
     threads = get_listed_rows(office_client.get("/office/inbox/"))
 
-    assert [thread.account for thread in threads] == [account, answered_account]
+    assert [thread.account for thread in threads] == [unread_account, newer_account, older_account]
 
 
 def test_poll_returns_only_later_messages(office_client, account, thread_url):

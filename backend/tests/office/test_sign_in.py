@@ -14,7 +14,7 @@ def sign_in(email, password=PASSWORD, url="/office/sign-in/"):
     return Client().post(url, {"username": email, "password": password})
 
 
-def exhaust_attempts(email):
+def exhaust_sign_in_attempts(email):
     for _ in range(SIGN_IN_LIMIT.max_attempts):
         sign_in(email, "wrong")
 
@@ -57,7 +57,7 @@ def test_deactivated_staff_lose_their_session(office_client, staff_user):
 
 
 def test_right_password_is_refused_after_too_many_attempts(staff_user):
-    exhaust_attempts(staff_user.email)
+    exhaust_sign_in_attempts(staff_user.email)
 
     assert "Too many attempts" in sign_in(staff_user.email).text
 
@@ -75,7 +75,7 @@ def test_poll_without_a_session_reloads_the_page(client):
 
 
 def test_reset_sets_the_password_and_lifts_the_limit(staff_user, request_reset, mailoutbox):
-    exhaust_attempts(staff_user.email)
+    exhaust_sign_in_attempts(staff_user.email)
     request_reset(staff_user.email)
 
     set_password(extract_link(mailoutbox[0]))

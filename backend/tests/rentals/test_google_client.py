@@ -8,7 +8,6 @@ from slopeday.centers.models import Center
 from slopeday.rentals.checks import check_wallet_key
 from slopeday.rentals.models import WalletPass
 from slopeday.rentals.wallet import google_client
-from tests.rentals.api import request_save_link
 from tests.rentals.factories import RentalCardFactory
 from tests.rentals.google_server import (
     ISSUER_ID,
@@ -16,6 +15,7 @@ from tests.rentals.google_server import (
     build_error_response,
     build_response,
 )
+from tests.rentals.helpers import request_save_link
 
 SAVE_URL_PREFIX = "https://pay.google.com/gp/v/save/"
 

@@ -7,8 +7,8 @@ from slopeday.rentals.models import RentalCard, WalletPass
 from slopeday.rentals.services import change_rental_card, erase_rental_cards, return_rental_card
 from slopeday.rentals.tasks import upload_outdated_passes
 from slopeday.rentals.wallet.passes import upload_pass
-from tests.rentals.api import request_save_link
 from tests.rentals.factories import RentalCardFactory
+from tests.rentals.helpers import request_save_link
 
 
 @pytest.fixture

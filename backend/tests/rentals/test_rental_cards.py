@@ -7,8 +7,8 @@ from slopeday.centers.models import Feature
 from slopeday.common.errors import InvalidInputError
 from slopeday.rentals.services import issue_rental_card, return_rental_card
 from tests.helpers import count_queries, create_api_client, disable_features
-from tests.rentals.api import fetch_card, request_save_link
 from tests.rentals.factories import RentalCardFactory
+from tests.rentals.helpers import fetch_card, request_save_link
 
 TODAY = date(2027, 1, 8)
 DAY = timedelta(days=1)

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from slopeday.rentals.tasks import poll_unsaved_passes
-from tests.rentals.api import check_wallet, fetch_card, request_save_link
+from tests.rentals.helpers import check_wallet, fetch_card, request_save_link
 
 
 def save_pass(google, rental_card):

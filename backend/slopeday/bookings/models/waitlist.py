@@ -41,8 +41,8 @@ class WaitlistEntry(models.Model):
 
     @property
     def current_state(self) -> str:
-        """`state`, or Expired if the offer has lapsed and the periodic task has not run yet."""
-        has_lapsed = self.offer_expires_at is not None and self.offer_expires_at <= timezone.now()
-        if self.state == WaitlistState.OFFERED and has_lapsed:
+        """`state`, or Expired from `offer_expires_at` on, even before the periodic task runs."""
+        has_expired = self.offer_expires_at is not None and self.offer_expires_at <= timezone.now()
+        if self.state == WaitlistState.OFFERED and has_expired:
             return WaitlistState.EXPIRED
         return self.state

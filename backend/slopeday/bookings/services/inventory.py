@@ -1,4 +1,4 @@
-"""The seats, time and credits that a quote draws on."""
+"""The seats, time and credits that a quote can use."""
 
 from collections import Counter
 from collections.abc import Collection

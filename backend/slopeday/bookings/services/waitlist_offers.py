@@ -41,8 +41,8 @@ def offer_seats_after_commit(*, slot: Slot) -> None:
 
 
 def expire_entries() -> None:
-    """End the offers that have lapsed, and the entries whose slot has started."""
-    for slot_id in set(_list_lapsed_entries().values_list("slot_id", flat=True)):
+    """End the offers that have expired, and the entries whose slot has started."""
+    for slot_id in set(_list_entries_to_expire().values_list("slot_id", flat=True)):
         _expire_slot_entries(slot_id)
 
 
@@ -55,7 +55,7 @@ def offer_vacant_seats() -> None:
         _offer_seats(slot_id)
 
 
-def _list_lapsed_entries() -> QuerySet[WaitlistEntry]:
+def _list_entries_to_expire() -> QuerySet[WaitlistEntry]:
     now = timezone.now()
     return WaitlistEntry.objects.filter(
         Q(state=WaitlistState.OFFERED, offer_expires_at__lte=now)
@@ -66,7 +66,7 @@ def _list_lapsed_entries() -> QuerySet[WaitlistEntry]:
 @run_in_transaction
 def _expire_slot_entries(slot_id: int) -> None:
     slot = lock_row(Slot, slot_id)
-    for entry in _list_lapsed_entries().filter(slot=slot):
+    for entry in _list_entries_to_expire().filter(slot=slot):
         set_entry_state(entry=entry, slot=slot, state=WaitlistState.EXPIRED)
 
 

@@ -10,5 +10,5 @@ from slopeday.messaging.chat.consumer import ChatConsumer
 APPLICATIONS: dict[str, Any] = {r"^chat\Z": ChatConsumer.as_asgi(), "": WebsocketDenier.as_asgi()}
 ROUTES: list[Any] = [re_path(pattern, application) for pattern, application in APPLICATIONS.items()]
 
-# No Origin check: the token is the only credential, and no browser sends it unasked.
+# No Origin check: the token is the only credential, and no browser sends it automatically.
 socket_router = URLRouter(ROUTES)
