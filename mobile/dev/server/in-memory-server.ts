@@ -57,7 +57,7 @@ export function createInMemoryServer(network: FakeNetwork): InMemoryServer {
   const requests: RecordedRequest[] = [];
   let faults: (Fault & { routeName: string; times: number })[] = [];
 
-  function takeFault(routeName: string): Fault {
+  function consumeFault(routeName: string): Fault {
     const fault = faults.find(
       (entry) => entry.times > 0 && [routeName, "*"].includes(entry.routeName),
     );
@@ -81,7 +81,7 @@ export function createInMemoryServer(network: FakeNetwork): InMemoryServer {
       body: await parseBody(request),
     };
     requests.push({ routeName, ...input });
-    return applyFault(takeFault(routeName), async () => {
+    return applyFault(consumeFault(routeName), async () => {
       try {
         return await requireRow(match).route.handle({ state, ...input });
       } catch (error) {

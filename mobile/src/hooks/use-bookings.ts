@@ -10,6 +10,7 @@ import { useLayoutEffect } from "react";
 
 import { type ApiClient, readData } from "@/services/api/api-client";
 import { findCachedBooking } from "@/services/cache/booking-cache";
+import { getDetailKey } from "@/services/cache/detail-cache";
 import { queryRoots } from "@/services/cache/query-roots";
 import type { Booking } from "@/types/api";
 
@@ -18,11 +19,7 @@ import { useServices } from "./use-services";
 
 type BookingPeriod = "upcoming" | "completed" | "all";
 
-function getDetailKey(bookingId: string): string[] {
-  return [queryRoots.bookings, "detail", bookingId];
-}
-
-export function createBookingsOptions(
+export function createBookingsQueryOptions(
   api: ApiClient,
   studentId: string,
   period: BookingPeriod,
@@ -33,7 +30,7 @@ export function createBookingsOptions(
   return { ...options, meta: { refetchWhenInactive: period === "upcoming" } };
 }
 
-export function createScheduleOptions(api: ApiClient): UseQueryOptions<Booking[]> {
+export function createScheduleQueryOptions(api: ApiClient): UseQueryOptions<Booking[]> {
   return {
     queryKey: [queryRoots.bookings, "schedule"],
     queryFn: () => readData(api.GET("/schedule")),
@@ -45,7 +42,7 @@ export function useBookings(
   studentId: string,
   period: BookingPeriod,
 ): UseInfiniteQueryResult<Booking[]> {
-  return useInfiniteQuery(createBookingsOptions(useServices().api, studentId, period));
+  return useInfiniteQuery(createBookingsQueryOptions(useServices().api, studentId, period));
 }
 
 /** Starts from the copy in any cached list, so the detail opens at once and offline. */
@@ -57,13 +54,13 @@ export function useBooking(bookingId: string): UseQueryResult<Booking> {
   useLayoutEffect(() => {
     const newest = findCachedBooking(queryClient, bookingId);
     if (!newest) return;
-    queryClient.setQueryData(getDetailKey(bookingId), newest.booking, {
+    queryClient.setQueryData(getDetailKey(queryRoots.bookings, bookingId), newest.booking, {
       updatedAt: newest.updatedAt,
     });
   }, [queryClient, bookingId]);
 
   return useQuery({
-    queryKey: getDetailKey(bookingId),
+    queryKey: getDetailKey(queryRoots.bookings, bookingId),
     queryFn: () => readData(api.GET("/bookings/{id}", { params: { path: { id: bookingId } } })),
     initialData: () => findCachedBooking(queryClient, bookingId)?.booking,
     initialDataUpdatedAt: () => findCachedBooking(queryClient, bookingId)?.updatedAt,

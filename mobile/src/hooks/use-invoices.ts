@@ -15,7 +15,7 @@ import type { Invoice } from "@/types/api";
 import { createPagedQueryOptions, type PagedQueryOptions } from "./paged-query-options";
 import { useServices } from "./use-services";
 
-export function createInvoicesOptions({
+export function createInvoicesQueryOptions({
   api,
   queryClient,
 }: Services): PagedQueryOptions<Invoice> & Pick<UseQueryOptions, "meta"> {
@@ -27,7 +27,7 @@ export function createInvoicesOptions({
 }
 
 export function useInvoices(): UseInfiniteQueryResult<Invoice[]> {
-  return useInfiniteQuery(createInvoicesOptions(useServices()));
+  return useInfiniteQuery(createInvoicesQueryOptions(useServices()));
 }
 
 export function useInvoice(id: string): UseQueryResult<Invoice> {

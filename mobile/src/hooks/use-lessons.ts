@@ -2,7 +2,7 @@ import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from "@tan
 
 import type { Booking } from "@/types/api";
 
-import { createScheduleOptions, useBookings } from "./use-bookings";
+import { createScheduleQueryOptions, useBookings } from "./use-bookings";
 import { useNow } from "./use-now";
 import { useServices } from "./use-services";
 
@@ -39,5 +39,8 @@ export function useLessons(
 
 /** The lessons of all the account's students, from this week on. */
 export function useSchedule(): UseQueryResult<Booking[]> {
-  return useQuery({ ...createScheduleOptions(useServices().api), select: omitOwnCancellations });
+  return useQuery({
+    ...createScheduleQueryOptions(useServices().api),
+    select: omitOwnCancellations,
+  });
 }

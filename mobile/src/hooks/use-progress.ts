@@ -6,7 +6,7 @@ import type { Progress } from "@/types/api";
 
 import { useServices } from "./use-services";
 
-export function createProgressOptions(
+export function createProgressQueryOptions(
   api: ApiClient,
   studentId: string,
 ): UseQueryOptions<Progress> {
@@ -17,5 +17,5 @@ export function createProgressOptions(
 }
 
 export function useProgress(studentId: string): UseQueryResult<Progress> {
-  return useQuery(createProgressOptions(useServices().api, studentId));
+  return useQuery(createProgressQueryOptions(useServices().api, studentId));
 }

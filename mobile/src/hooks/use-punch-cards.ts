@@ -15,7 +15,7 @@ import type { CreditTransaction, PunchCard } from "@/types/api";
 import { createPagedQueryOptions, type PagedQueryOptions } from "./paged-query-options";
 import { useServices } from "./use-services";
 
-export function createPunchCardsOptions(
+export function createPunchCardsQueryOptions(
   { api, queryClient }: Services,
   studentId: string,
 ): UseQueryOptions<PunchCard[]> {
@@ -29,7 +29,7 @@ export function createPunchCardsOptions(
   };
 }
 
-export function createCreditHistoryOptions(
+export function createCreditHistoryQueryOptions(
   { api }: Services,
   id: string,
 ): PagedQueryOptions<CreditTransaction> {
@@ -49,5 +49,5 @@ export function usePunchCard(id: string): UseQueryResult<PunchCard> {
 }
 
 export function useCreditHistory(punchCardId: string): UseInfiniteQueryResult<CreditTransaction[]> {
-  return useInfiniteQuery(createCreditHistoryOptions(useServices(), punchCardId));
+  return useInfiniteQuery(createCreditHistoryQueryOptions(useServices(), punchCardId));
 }

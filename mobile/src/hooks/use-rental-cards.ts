@@ -8,7 +8,7 @@ import type { RentalCard } from "@/types/api";
 
 import { useServices } from "./use-services";
 
-export function createRentalCardsOptions(
+export function createRentalCardsQueryOptions(
   { api, queryClient }: Services,
   studentId: string,
 ): UseQueryOptions<RentalCard[]> {

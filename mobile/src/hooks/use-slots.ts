@@ -27,7 +27,7 @@ export function getInitialSlotFilter({ levelCode }: Student): SlotFilter {
   return { level: levelCode, includeFull: false };
 }
 
-export function createSlotsOptions(
+export function createSlotsQueryOptions(
   api: ApiClient,
   studentId: string,
   filter: SlotFilter,
@@ -37,7 +37,7 @@ export function createSlotsOptions(
   );
 }
 
-export function createSlotDaysOptions(
+export function createSlotDaysQueryOptions(
   api: ApiClient,
   studentId: string,
   filter: SlotFilter,
@@ -53,10 +53,10 @@ export function useSlots(
   studentId: string,
   filter: SlotFilter,
 ): UseInfiniteQueryResult<ListedSlot[]> {
-  return useInfiniteQuery(createSlotsOptions(useServices().api, studentId, filter));
+  return useInfiniteQuery(createSlotsQueryOptions(useServices().api, studentId, filter));
 }
 
 /** Lists only the dates that have a matching slot. */
 export function useSlotDays(studentId: string, filter: SlotFilter): UseQueryResult<SlotDay[]> {
-  return useQuery(createSlotDaysOptions(useServices().api, studentId, filter));
+  return useQuery(createSlotDaysQueryOptions(useServices().api, studentId, filter));
 }

@@ -14,7 +14,7 @@ import type { StudentSlotInput, WaitlistEntry } from "@/types/api";
 import { useInvalidate } from "./use-refresh";
 import { useServices } from "./use-services";
 
-export function createWaitlistOptions(
+export function createWaitlistQueryOptions(
   api: ApiClient,
   studentId: string,
 ): UseQueryOptions<WaitlistEntry[]> {
@@ -26,7 +26,7 @@ export function createWaitlistOptions(
 }
 
 export function useWaitlist(studentId: string): UseQueryResult<WaitlistEntry[]> {
-  return useQuery(createWaitlistOptions(useServices().api, studentId));
+  return useQuery(createWaitlistQueryOptions(useServices().api, studentId));
 }
 
 /** Needs no idempotency key: a repeat returns the student's open entry. */
@@ -52,7 +52,7 @@ export function useLeaveWaitlist({
     // Applies the result directly, since the refetch can fail on a weak signal.
     onSuccess: () =>
       queryClient.setQueryData<WaitlistEntry[]>(
-        createWaitlistOptions(api, studentId).queryKey,
+        createWaitlistQueryOptions(api, studentId).queryKey,
         (entries) => entries?.filter((entry) => entry.id !== id),
       ),
     onSettled: () => void invalidate(queryRoots.waitlist, queryRoots.slots),

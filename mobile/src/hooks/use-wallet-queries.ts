@@ -7,10 +7,10 @@ import {
 
 import type { Invoice, PunchCard, RentalCard, Student } from "@/types/api";
 
-import { createInvoicesOptions } from "./use-invoices";
+import { createInvoicesQueryOptions } from "./use-invoices";
 import { useFeature } from "./use-me";
-import { createPunchCardsOptions } from "./use-punch-cards";
-import { createRentalCardsOptions } from "./use-rental-cards";
+import { createPunchCardsQueryOptions } from "./use-punch-cards";
+import { createRentalCardsQueryOptions } from "./use-rental-cards";
 import { useServices } from "./use-services";
 
 /** A query is null when its feature is off, or when it needs a student and there is none. */
@@ -28,14 +28,17 @@ export function useWalletQueries(student: Student | undefined): WalletQueries {
   const hasInvoices = useFeature("invoices");
 
   const punchCards = useQuery({
-    ...createPunchCardsOptions(services, studentId),
+    ...createPunchCardsQueryOptions(services, studentId),
     enabled: hasPunchCards,
   });
   const rentalCards = useQuery({
-    ...createRentalCardsOptions(services, studentId),
+    ...createRentalCardsQueryOptions(services, studentId),
     enabled: hasRentalCards,
   });
-  const invoices = useInfiniteQuery({ ...createInvoicesOptions(services), enabled: hasInvoices });
+  const invoices = useInfiniteQuery({
+    ...createInvoicesQueryOptions(services),
+    enabled: hasInvoices,
+  });
   return {
     punchCards: hasPunchCards ? punchCards : null,
     rentalCards: hasRentalCards ? rentalCards : null,

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressAndDismiss } from "../booking/helpers";
 import { renderApp } from "../helpers/render-app";
 
 test("a 1-credit booking on a card at 3 of 10 used is Booked and leaves 6 credits", async () => {
@@ -10,7 +9,7 @@ test("a 1-credit booking on a card at 3 of 10 used is Booked and leaves 6 credit
   await app.press("Book for 1 credit");
 
   expect(screen.getByRole("heading", { name: "Booked" })).toBeOnTheScreen();
-  await pressAndDismiss(app, "Book another");
+  await app.pressAndDismiss("Book another");
   expect(
     screen.getByRole("button", { name: /^Short turns, Sunday 10.*Booked$/ }),
   ).toBeOnTheScreen();

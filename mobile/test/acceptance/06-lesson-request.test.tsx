@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { applyFilter, pressAndDismiss } from "../booking/helpers";
+import { applyFilter } from "../booking/helpers";
 import { renderApp } from "../helpers/render-app";
 import { chooseDate } from "../requests/helpers";
 
@@ -15,6 +15,6 @@ test("with no matching slots, a sent request is Pending until it is withdrawn", 
   expect(screen.getByText("Pending")).toBeOnTheScreen();
 
   await app.press("Withdraw");
-  await pressAndDismiss(app, "Yes, withdraw");
+  await app.pressAndDismiss("Yes, withdraw");
   expect(screen.getByText("Withdrawn")).toBeOnTheScreen();
 });

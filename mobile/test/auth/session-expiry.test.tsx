@@ -1,7 +1,5 @@
 import { screen } from "@testing-library/react-native";
 
-import { durations } from "@/theme/motion";
-
 import { STUDENT_EMAIL } from "../../dev/server/state/accounts";
 import { readStorage } from "../helpers/device";
 import { CACHE_WRITE_DELAY_MS, renderApp, type TestApp } from "../helpers/render-app";
@@ -100,8 +98,7 @@ describe("Change center with a queued message", () => {
   test("erases it once confirmed", async () => {
     const app = await pressChangeCenter();
 
-    await app.press("Change center anyway");
-    await advanceTime(durations.base);
+    await app.pressAndDismiss("Change center anyway");
 
     expect(screen).toHavePathname("/centers");
     expect(JSON.stringify(await readStorage())).not.toContain("We are running late");

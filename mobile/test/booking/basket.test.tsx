@@ -6,7 +6,7 @@ import { buildSlot, serializeSlot } from "../../dev/server/lessons/slots";
 import { studentIds } from "../../dev/server/state/accounts";
 import type { TestApp } from "../helpers/render-app";
 import { actAndFlush } from "../helpers/time";
-import { fillSlot, pressAndDismiss, renderWithSlots } from "./helpers";
+import { fillSlot, renderWithSlots } from "./helpers";
 
 const BATCH_ROUTE = "POST /bookings/batch";
 const TWO_SLOTS = [{}, { title: "Powder", dayOffset: 4, priceCredits: null, priceCents: 6800 }];
@@ -17,7 +17,14 @@ const FAMILY_WEEK_SLOTS = ["red-1", "blue-2", "green-1"].flatMap((levelCode) =>
 
 async function startBasket(app: TestApp) {
   await app.press(/^Moguls, Monday/);
-  await pressAndDismiss(app, "Add another");
+  await app.pressAndDismiss("Add another");
+}
+
+function addBasketLines(app: TestApp, lineCount: number) {
+  for (let index = 0; index < lineCount; index += 1) {
+    const slot = serializeSlot(buildSlot(String(index)));
+    app.services.booking.basket.addLine({ studentId: studentIds.mia, slot });
+  }
 }
 
 async function addWeekdays(app: TestApp, studentName: string, weekdays: string[]) {
@@ -58,14 +65,7 @@ describe("the basket", () => {
 
   test("accepts a 40th line and refuses a 41st", async () => {
     const app = await renderWithSlots(TWO_SLOTS);
-    const slots = Array.from({ length: MAX_BASKET_SIZE - 1 }, (_, index) =>
-      serializeSlot(buildSlot(String(index))),
-    );
-    await actAndFlush(() =>
-      slots.forEach((slot) =>
-        app.services.booking.basket.addLine({ studentId: studentIds.mia, slot }),
-      ),
-    );
+    await actAndFlush(() => addBasketLines(app, MAX_BASKET_SIZE - 1));
     await app.press(/^Moguls/, "checkbox");
 
     await app.press(/^Powder/, "checkbox");
@@ -79,7 +79,7 @@ describe("the basket", () => {
     await app.press("Review");
     await app.press("Book for 1 credit + €68.00");
 
-    await pressAndDismiss(app, "Book another");
+    await app.pressAndDismiss("Book another");
 
     expect(screen.queryByRole("button", { name: "Review" })).not.toBeOnTheScreen();
   });
@@ -158,7 +158,7 @@ describe("the review", () => {
     const app = await renderWithBasket();
     await app.press("Review");
 
-    await pressAndDismiss(app, "Remove all");
+    await app.pressAndDismiss("Remove all");
 
     expect(screen.queryByRole("button", { name: /^(Review|Close)$/ })).not.toBeOnTheScreen();
   });
@@ -168,7 +168,7 @@ describe("the review", () => {
     app.server.addFault(BATCH_ROUTE, { drop: "reply", times: 1 });
     await app.press("Review");
     await app.press(/^Book for/);
-    await pressAndDismiss(app, "Close");
+    await app.pressAndDismiss("Close");
     await app.press("Review");
 
     await app.press("Try again");

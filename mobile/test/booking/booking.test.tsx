@@ -5,14 +5,7 @@ import { requireRow } from "../../dev/server/http";
 import { studentIds } from "../../dev/server/state/accounts";
 import { addLessons } from "../lessons/helpers";
 import { getReminderTimes } from "../notifications/helpers";
-import {
-  bookSlot,
-  fillSlot,
-  getSlotRow,
-  getSlotTitles,
-  pressAndDismiss,
-  renderWithSlots,
-} from "./helpers";
+import { bookSlot, fillSlot, getSlotRow, getSlotTitles, renderWithSlots } from "./helpers";
 
 describe("a booking", () => {
   test("sends an idempotency key and the quoted charge", async () => {
@@ -49,7 +42,7 @@ describe("a booking", () => {
     const app = await renderWithSlots();
     await bookSlot(app);
 
-    await pressAndDismiss(app, "View lesson");
+    await app.pressAndDismiss("View lesson");
 
     expect(screen.getByRole("button", { name: "Cancel lesson" })).toBeOnTheScreen();
   });
@@ -58,7 +51,7 @@ describe("a booking", () => {
     const app = await renderWithSlots([{}], { url: "/lessons" });
     await app.press("Book a lesson");
     await bookSlot(app);
-    await pressAndDismiss(app, "Book another");
+    await app.pressAndDismiss("Book another");
 
     await app.press("Lessons", "tab");
 
@@ -72,7 +65,7 @@ describe("the first booking", () => {
     await bookSlot(app);
     expect(app.gateways.push.permissionStatus).toBe("undetermined");
 
-    await pressAndDismiss(app, "Book another");
+    await app.pressAndDismiss("Book another");
 
     expect(app.gateways.push.permissionStatus).toBe("granted");
   });
@@ -81,7 +74,7 @@ describe("the first booking", () => {
     const app = await renderWithSlots();
     await bookSlot(app);
 
-    await pressAndDismiss(app, "Book another");
+    await app.pressAndDismiss("Book another");
 
     const { id } = requireRow(app.server.state.lessons.bookings[0]);
     expect(getReminderTimes(app, id)).toEqual([
@@ -169,7 +162,7 @@ describe("a lost response", () => {
   test("shows as Booked in the list when the user closes the sheet", async () => {
     const app = await loseResponse();
 
-    await pressAndDismiss(app, "Close");
+    await app.pressAndDismiss("Close");
 
     expect(screen.getByLabelText(/^Moguls.*Booked$/)).toBeOnTheScreen();
   });

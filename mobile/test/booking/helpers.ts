@@ -1,12 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { durations } from "@/theme/motion";
-
 import { requireRow } from "../../dev/server/http";
 import { addSlot, type SlotOptions } from "../../dev/server/lessons/slots";
 import type { MemoryApp } from "../../dev/start-memory-app";
 import { renderApp, type TestApp } from "../helpers/render-app";
-import { advanceTime } from "../helpers/time";
 
 /**
  * Renders the Book tab with only `slots` on offer. A slot defaults to "Moguls", at Anna's level,
@@ -45,12 +42,6 @@ export function getSlotTitles() {
     .map((row) => row.props.accessibilityLabel.split(",")[0]);
 }
 
-/** Presses a button that closes its sheet, and waits for the exit animation. */
-export async function pressAndDismiss(app: TestApp, name: string | RegExp) {
-  await app.press(name);
-  await advanceTime(durations.base);
-}
-
 export async function bookSlot(app: TestApp, name = /^Moguls/) {
   await app.press(name);
   await app.press(/^Book for/);
@@ -59,12 +50,12 @@ export async function bookSlot(app: TestApp, name = /^Moguls/) {
 export async function applyFilter(app: TestApp, optionName: string, role = "radio") {
   await app.press(/^Level, /);
   await app.press(optionName, role);
-  await pressAndDismiss(app, "Show lessons");
+  await app.pressAndDismiss("Show lessons");
 }
 
 export async function applyDateRange(app: TestApp, firstDay: string, lastDay: string) {
   await app.press(/^Dates, /);
   await app.press(firstDay);
   await app.press(lastDay);
-  await pressAndDismiss(app, /^Show \d/);
+  await app.pressAndDismiss(/^Show \d/);
 }

@@ -5,13 +5,7 @@ import { MINUTE_MS } from "@/lib/datetime";
 import { centerIds } from "../../dev/server/state/centers";
 import { renderApp } from "../helpers/render-app";
 import { advanceTime, NOW } from "../helpers/time";
-import {
-  applyDateRange,
-  applyFilter,
-  getSlotTitles,
-  pressAndDismiss,
-  renderWithSlots,
-} from "./helpers";
+import { applyDateRange, applyFilter, getSlotTitles, renderWithSlots } from "./helpers";
 
 const WEEK_SLOTS = [
   { title: "Monday", dayOffset: 3 },
@@ -93,7 +87,7 @@ describe("the filters", () => {
     await app.press("Level, Red 1");
     await app.press("All levels", "radio");
 
-    await pressAndDismiss(app, "Close");
+    await app.pressAndDismiss("Close");
 
     expect(getSlotTitles()).toEqual(["Red"]);
   });

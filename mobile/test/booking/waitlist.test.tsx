@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { HOUR_MS } from "@/lib/datetime";
 
 import { renderApp } from "../helpers/render-app";
-import { applyFilter, fillSlot, pressAndDismiss, renderWithSlots } from "./helpers";
+import { applyFilter, fillSlot, getSlotRow, renderWithSlots } from "./helpers";
 
 const url = "/bookings?segment=waitlist";
 
@@ -32,7 +32,7 @@ describe("joining", () => {
   test("marks the slot, which then opens the entry", async () => {
     const app = await openFullSlot();
     await app.press("Join the waitlist");
-    await pressAndDismiss(app, "Done");
+    await app.pressAndDismiss("Done");
 
     await app.press(/^Moguls.*On waitlist$/);
 
@@ -51,7 +51,7 @@ describe("joining", () => {
 
   test("is replaced by booking when a seat has become free", async () => {
     const app = await openFullSlot();
-    app.server.state.lessons.slots.forEach((slot) => (slot.booked = 7));
+    getSlotRow(app).booked = 7;
 
     await app.press("Join the waitlist");
 
@@ -75,7 +75,7 @@ describe("leaving", () => {
     await app.press("Leave");
     app.server.addFault("GET /waitlist", { drop: "request" });
 
-    await pressAndDismiss(app, "Yes, leave");
+    await app.pressAndDismiss("Yes, leave");
 
     expect(screen.getByText("Not on any waitlist")).toBeOnTheScreen();
   });
@@ -120,7 +120,7 @@ describe("an offer", () => {
     const app = await renderWaitlist("Theo");
     await app.press("Decline");
 
-    await pressAndDismiss(app, "Yes, decline");
+    await app.pressAndDismiss("Yes, decline");
 
     expect(screen.getByText("Not on any waitlist")).toBeOnTheScreen();
   });

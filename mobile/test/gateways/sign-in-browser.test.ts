@@ -10,7 +10,7 @@ const REQUEST = {
   clientId: "slopeday-mobile",
 };
 
-function redirectWith(parameters) {
+function mockRedirect(parameters) {
   openAuthSessionAsync.mockImplementation(async (url, redirectUri) => {
     const state = new URL(url).searchParams.get("state");
     return {
@@ -26,7 +26,7 @@ beforeAll(() => {
 });
 
 it("returns the code with the registered redirect URI", async () => {
-  redirectWith({ code: "abc" });
+  mockRedirect({ code: "abc" });
   expect(await signInBrowserGateway.authorize(REQUEST)).toMatchObject({
     type: "success",
     code: "abc",
@@ -35,7 +35,7 @@ it("returns the code with the registered redirect URI", async () => {
 });
 
 it("sends the S256 challenge of the verifier that it returns", async () => {
-  redirectWith({ code: "abc" });
+  mockRedirect({ code: "abc" });
   const { codeVerifier } = await signInBrowserGateway.authorize(REQUEST);
   const { searchParams } = new URL(openAuthSessionAsync.mock.lastCall[0]);
   expect(Object.fromEntries(searchParams)).toMatchObject({
@@ -45,7 +45,7 @@ it("sends the S256 challenge of the verifier that it returns", async () => {
 });
 
 it("returns the error and description of a refusal", async () => {
-  redirectWith({ error: "access_denied", error_description: "inactive" });
+  mockRedirect({ error: "access_denied", error_description: "inactive" });
   expect(await signInBrowserGateway.authorize(REQUEST)).toEqual({
     type: "error",
     error: "access_denied",
@@ -54,7 +54,7 @@ it("returns the error and description of a refusal", async () => {
 });
 
 it("refuses a code that comes with another state", async () => {
-  redirectWith({ code: "abc", state: "other" });
+  mockRedirect({ code: "abc", state: "other" });
   expect(await signInBrowserGateway.authorize(REQUEST)).toMatchObject({
     type: "error",
     error: "state_mismatch",

@@ -5,6 +5,7 @@ import path from "node:path";
 
 import { ServicesContext } from "@/hooks/use-services";
 import { createServices, type Services } from "@/services/services";
+import { durations } from "@/theme/motion";
 
 import { GUARDIAN_EMAIL } from "../../dev/server/state/accounts";
 import { type MemoryApp, type MemoryAppOptions, startMemoryApp } from "../../dev/start-memory-app";
@@ -61,6 +62,11 @@ export async function renderApp({ url = "/", ...options }: RenderOptions = {}) {
     async press(name: string | RegExp, role = "button") {
       await user.press(await screen.findByRole(role, { name }));
       await flushUpdates();
+    },
+    /** Presses a button that closes its sheet, and waits for the exit animation. */
+    async pressAndDismiss(name: string | RegExp) {
+      await app.press(name);
+      await advanceTime(durations.base);
     },
     selectStudent: (firstName: string) => app.press(new RegExp(`^${firstName},`), "radio"),
     navigate: (href: string) => actAndFlush(() => router.navigate(href as Href)),

@@ -33,7 +33,7 @@ describe("choosing a photo", () => {
     await app.addPhoto("Take a photo");
     expect(screen.getByText("Camera access is off")).toBeOnTheScreen();
 
-    await app.pressInSheet("Choose from library");
+    await app.pressAndDismiss("Choose from library");
 
     expect(screen.getByText("Photo attached")).toBeOnTheScreen();
   });

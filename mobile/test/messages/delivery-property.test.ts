@@ -2,15 +2,11 @@ import fc from "fast-check";
 
 import { MINUTE_MS } from "@/lib/datetime";
 
-import { SAMPLE_PHOTO } from "../../dev/gateways/sample-photo";
 import { type Chat, startChat } from "./start-chat";
 
 const STEPS = {
   sendText: (chat, text) => chat.sendText(text),
-  async sendPhoto(chat, text) {
-    await chat.services.messaging.outbox.setDraftPhoto(SAMPLE_PHOTO);
-    await chat.sendText(text);
-  },
+  sendPhoto: (chat, text) => chat.sendPhoto(text),
   goOffline: (chat) => chat.setOnline(false),
   goOnline: (chat) => chat.setOnline(true),
   closeSocket: (chat) => chat.server.sockets.closeSockets(),
@@ -54,6 +50,10 @@ async function runSteps(steps: StepName[]) {
   return chat;
 }
 
+function listSentTexts(steps: StepName[]) {
+  return steps.flatMap((step, index) => (step.startsWith("send") ? [String(index)] : []));
+}
+
 test("each message arrives once and in order after any disconnects, lost acks and restarts", async () => {
   const stepLists = fc.array(fc.constantFrom(...stepNames), {
     minLength: 10,
@@ -63,13 +63,9 @@ test("each message arrives once and in order after any disconnects, lost acks an
 
   await fc.assert(
     fc.asyncProperty(stepLists, async (steps) => {
-      const expectedTexts = steps.flatMap((step, index) =>
-        step.startsWith("send") ? [String(index)] : [],
-      );
-
       const chat = await runSteps(steps);
 
-      expect(chat.getStoredTexts()).toEqual(expectedTexts);
+      expect(chat.getStoredTexts()).toEqual(listSentTexts(steps));
       expect(chat.getUnsentMessages()).toEqual([]);
       expect(chat.gateways.files.storedFiles.size).toBe(0);
     }),

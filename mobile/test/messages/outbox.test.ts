@@ -13,11 +13,6 @@ async function repeatAction(count: number, runAction: () => Promise<void>) {
   }
 }
 
-async function sendPhoto(chat: Chat, text: string) {
-  await chat.services.messaging.outbox.setDraftPhoto(SAMPLE_PHOTO);
-  await chat.sendText(text);
-}
-
 async function refuseFirstMessage(chat: Chat, code: "invalid" | "throttled") {
   const clientId = chat.getUnsentMessages()[0]?.clientId ?? null;
   chat.fakeSocket.replayEvent({ type: "error", code, detail: "Refused.", clientId });
@@ -137,7 +132,7 @@ test("the frame rate limit uses no attempt", async () => {
 test("a queued photo survives a restart and is sent before a later text", async () => {
   const chat = await startChat();
   await chat.setOnline(false);
-  await sendPhoto(chat, "Photo");
+  await chat.sendPhoto("Photo");
   await chat.sendText("Text");
   chat.server.addFault("POST /attachments", { delayMs: 3000 });
 
@@ -155,7 +150,7 @@ test("a queued photo survives a restart and is sent before a later text", async 
 test("a stalled upload does not delay sending once the network returns", async () => {
   const chat = await startChat();
   chat.server.holdReplies("POST /attachments", { times: 1 });
-  await sendPhoto(chat, "Photo");
+  await chat.sendPhoto("Photo");
 
   await chat.setOnline(false);
   await chat.setOnline(true);
@@ -166,7 +161,7 @@ test("a stalled upload does not delay sending once the network returns", async (
 test("a photo is uploaded once when its message is resent", async () => {
   const chat = await startChat();
   chat.fakeSocket.dropEvents("message.send");
-  await sendPhoto(chat, "Photo");
+  await chat.sendPhoto("Photo");
 
   chat.fakeSocket.dropEvents();
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
@@ -178,7 +173,7 @@ test("a photo is uploaded once when its message is resent", async () => {
 test("a photo is uploaded again after the server has deleted the unused upload", async () => {
   const chat = await startChat();
   chat.fakeSocket.dropEvents("message.send");
-  await sendPhoto(chat, "Photo");
+  await chat.sendPhoto("Photo");
 
   chat.server.state.messaging.attachments = [];
   chat.fakeSocket.dropEvents();
@@ -190,7 +185,7 @@ test("a photo is uploaded again after the server has deleted the unused upload",
 test("sign-out erases the queue, the draft and the photos", async () => {
   const chat = await startChat();
   await chat.setOnline(false);
-  await sendPhoto(chat, "Private message");
+  await chat.sendPhoto("Private message");
   chat.services.messaging.outbox.setDraftText("Private draft");
 
   await chat.services.session.signOut();

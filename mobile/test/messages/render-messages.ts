@@ -1,11 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { durations } from "@/theme/motion";
-
 import type { MemoryApp } from "../../dev/start-memory-app";
 import { type FakeSocket, installFakeSocket } from "../helpers/fake-socket";
 import { renderApp } from "../helpers/render-app";
-import { advanceTime } from "../helpers/time";
 
 interface RenderOptions {
   url?: string;
@@ -27,14 +24,8 @@ export async function renderMessages({ url = "/messages", arrange }: RenderOptio
     },
   });
 
-  async function pressInSheet(name: string) {
-    await app.press(name);
-    await advanceTime(durations.base);
-  }
-
   return Object.assign(app, {
     fakeSocket,
-    pressInSheet,
     getLastStoredMessage: () => app.server.state.messaging.messages.at(-1),
     async sendText(text: string) {
       typeMessage(text);
@@ -42,7 +33,7 @@ export async function renderMessages({ url = "/messages", arrange }: RenderOptio
     },
     async addPhoto(source = "Choose from library") {
       await app.press("Add a photo");
-      await pressInSheet(source);
+      await app.pressAndDismiss(source);
     },
   });
 }

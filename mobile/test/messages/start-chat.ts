@@ -1,5 +1,6 @@
 import { createServices } from "@/services/services";
 
+import { SAMPLE_PHOTO } from "../../dev/gateways/sample-photo";
 import { accountIds } from "../../dev/server/state/accounts";
 import { installFakeSocket } from "../helpers/fake-socket";
 import { startServices } from "../helpers/render-app";
@@ -32,6 +33,10 @@ export async function startChat() {
       chat.services.messaging.outbox.setDraftText(text);
       chat.services.messaging.outbox.enqueueDraft();
       await jest.advanceTimersByTimeAsync(0);
+    },
+    async sendPhoto(text: string) {
+      await chat.services.messaging.outbox.setDraftPhoto(SAMPLE_PHOTO);
+      await chat.sendText(text);
     },
     async setOnline(isOnline: boolean) {
       gateways.network.setOnline(isOnline);

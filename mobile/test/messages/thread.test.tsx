@@ -180,7 +180,7 @@ describe("a message", () => {
     const app = await renderFailedMessage();
 
     await app.press("Delete");
-    await app.pressInSheet("Delete message");
+    await app.pressAndDismiss("Delete message");
 
     expect(screen.queryByText("See you at ten")).not.toBeOnTheScreen();
   });

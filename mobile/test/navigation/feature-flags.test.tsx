@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { ALL_FEATURES } from "../../dev/server/state/centers";
 import { renderApp } from "../helpers/render-app";
 
-const renderWithout = (features, url = "/") =>
+const renderWithoutFeatures = (features, url = "/") =>
   renderApp({ url, arrange: ({ server }) => server.disableFeatures(...features) });
 
 test.each([
@@ -13,7 +13,7 @@ test.each([
   ["Wallet & Billing", ["punchcards", "invoices", "wallet"]],
   ["Messages", ["chat"]],
 ])("the %s tab is hidden without %j", async (name, features) => {
-  await renderWithout(features);
+  await renderWithoutFeatures(features);
 
   expect(screen.getByRole("tab", { name: "More" })).toBeOnTheScreen();
   expect(screen.queryByRole("tab", { name })).not.toBeOnTheScreen();
@@ -23,7 +23,7 @@ test.each([
   ["Book", ["booking"]],
   ["Wallet & Billing", ["punchcards", "invoices"]],
 ])("the %s tab stays without %j", async (name, features) => {
-  await renderWithout(features);
+  await renderWithoutFeatures(features);
 
   expect(screen.getByRole("tab", { name })).toBeOnTheScreen();
 });
@@ -32,7 +32,7 @@ test.each([
   ["/book", ["lessons"]],
   ["/more", ALL_FEATURES],
 ])("Home is %s without %j", async (expectedPath, features) => {
-  await renderWithout(features);
+  await renderWithoutFeatures(features);
 
   expect(screen).toHavePathname(expectedPath);
 });
@@ -46,13 +46,13 @@ describe.each([
   ["/request", "requests"],
 ])("a link to %s without %s", (url, feature) => {
   test("leads Home at launch", async () => {
-    await renderWithout([feature], url);
+    await renderWithoutFeatures([feature], url);
 
     expect(screen).toHavePathname("/lessons");
   });
 
   test("leads Home in the running app", async () => {
-    const app = await renderWithout([feature], "/more");
+    const app = await renderWithoutFeatures([feature], "/more");
 
     await app.navigate(url);
 

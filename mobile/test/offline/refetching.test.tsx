@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS } from "@/lib/datetime";
 
 import { requireRow } from "../../dev/server/http";
 import { studentIds } from "../../dev/server/state/accounts";
-import { bookSlot, getSlotTitles, pressAndDismiss, renderWithSlots } from "../booking/helpers";
+import { bookSlot, getSlotTitles, renderWithSlots } from "../booking/helpers";
 import { renderApp, type TestApp } from "../helpers/render-app";
 import { advanceTime } from "../helpers/time";
 import { getLessonLabels } from "../lessons/helpers";
@@ -51,7 +51,7 @@ describe("for a student who is not selected", () => {
     });
     await app.selectStudent("Mia");
     await bookSlot(app);
-    await pressAndDismiss(app, "Book another");
+    await app.pressAndDismiss("Book another");
 
     await app.selectStudent("Anna");
 

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pressAndDismiss } from "../booking/helpers";
 import type { TestApp } from "../helpers/render-app";
 import { actAndFlush } from "../helpers/time";
 
@@ -13,5 +12,5 @@ export function typeNote(text: string) {
 export async function chooseDate(app: TestApp, day = "Monday 11 January") {
   await app.press(/^Preferred dates/);
   await app.press(day);
-  await pressAndDismiss(app, "Done");
+  await app.pressAndDismiss("Done");
 }

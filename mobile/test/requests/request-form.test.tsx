@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { MINUTE_MS } from "@/lib/datetime";
 
 import { studentIds } from "../../dev/server/state/accounts";
-import { applyDateRange, applyFilter, pressAndDismiss, renderWithSlots } from "../booking/helpers";
+import { applyDateRange, applyFilter, renderWithSlots } from "../booking/helpers";
 import { renderApp } from "../helpers/render-app";
 import { advanceTime } from "../helpers/time";
 import { chooseDate, getNoteInput, typeNote } from "./helpers";
@@ -135,7 +135,7 @@ describe("typed text", () => {
     const app = await renderFilledForm();
     await app.press("Back");
 
-    await pressAndDismiss(app, "Keep editing");
+    await app.pressAndDismiss("Keep editing");
 
     expect(getNoteInput()).toHaveDisplayValue(NOTE);
   });
@@ -154,7 +154,7 @@ describe("typed text", () => {
     const app = await renderFilledForm();
     await app.press("Back");
 
-    await pressAndDismiss(app, "Discard");
+    await app.pressAndDismiss("Discard");
     await app.navigate("/request");
 
     expect(getNoteInput()).toHaveDisplayValue("");

@@ -1,7 +1,5 @@
 import { screen } from "@testing-library/react-native";
 
-import { durations } from "@/theme/motion";
-
 import { readStorage } from "../helpers/device";
 import { CACHE_WRITE_DELAY_MS, type TestApp } from "../helpers/render-app";
 import { actAndFlush, advanceTime } from "../helpers/time";
@@ -13,14 +11,9 @@ import {
 
 const url = "/more";
 
-async function closeSheet(app: TestApp, buttonLabel: string) {
-  await app.press(buttonLabel);
-  await advanceTime(durations.slow);
-}
-
 async function signOut(app: TestApp) {
   await app.press("Sign out");
-  await closeSheet(app, "Yes, sign out");
+  await app.pressAndDismiss("Yes, sign out");
 }
 
 async function renderWithQueuedMessage() {
@@ -39,7 +32,7 @@ test.each([
   const app = await renderWithPermission({ url });
   await app.press(rowLabel);
 
-  await closeSheet(app, confirmLabel);
+  await app.pressAndDismiss(confirmLabel);
 
   expect(screen).toHavePathname(expectedPathname);
 });
@@ -48,7 +41,7 @@ test("declining the confirmation keeps the session", async () => {
   const app = await renderWithPermission({ url });
   await app.press("Sign out");
 
-  await closeSheet(app, "Stay signed in");
+  await app.pressAndDismiss("Stay signed in");
 
   expect(screen).toHavePathname(url);
 });
@@ -77,7 +70,7 @@ describe("after sign-out the phone", () => {
     await advanceTime(CACHE_WRITE_DELAY_MS);
     await app.press("Sign out");
 
-    await closeSheet(app, "Sign out anyway");
+    await app.pressAndDismiss("Sign out anyway");
     await app.setOnline(true);
     await advanceTime(CACHE_WRITE_DELAY_MS);
 

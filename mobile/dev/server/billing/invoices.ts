@@ -5,7 +5,7 @@ import { requireRow } from "../http";
 import type { InvoiceRow } from "../state/billing";
 import type { ServerState } from "../state/server-state";
 
-export const SAMPLE_IBAN = "AT61 1904 3002 3457 3201";
+const SAMPLE_IBAN = "AT61 1904 3002 3457 3201";
 const PAYMENT_TERM_DAYS = 29;
 
 export function getInvoice(state: ServerState, id: string): InvoiceRow {

@@ -1,7 +1,8 @@
-import { countDaysBetween, getToday, toOffsetDateTime } from "@/lib/datetime";
+import { countDaysBetween, getToday } from "@/lib/datetime";
 import type { Center, CreditTransaction, PunchCard } from "@/types/api";
 
 import { requireRow } from "../http";
+import { getLocalNow } from "../local-time";
 import type { PunchCardRow } from "../state/billing";
 import type { ServerState } from "../state/server-state";
 
@@ -62,7 +63,7 @@ export function addCreditTransaction(
   card.transactions.unshift({
     id: state.createId(),
     kind: fields.creditsDelta < 0 ? "charge" : "refund",
-    createdAt: toOffsetDateTime(Date.now(), center.utcOffsetMinutes),
+    createdAt: getLocalNow(center),
     ...fields,
   });
 }

@@ -1,10 +1,9 @@
-import { formatDate } from "@/lib/format-datetime";
 import type { CreditNote, InvoiceLine, Payment } from "@/types/api";
 
+import { formatSampleDate, getSampleDate } from "../sample-dates";
 import { accountIds } from "../state/accounts";
 import type { InvoiceRow } from "../state/billing";
 import { formatInvoiceNumber } from "./invoices";
-import { getSampleDate } from "./sample-dates";
 
 export const invoiceIds = {
   open: "1",
@@ -80,7 +79,7 @@ function createLine(id: string, text: string, detail: string, amountCents: numbe
 }
 
 function createLessonLine(id: string, firstName: string, dayOffset: number): InvoiceLine {
-  const lessonDate = formatDate(getSampleDate(dayOffset), "weekdayShort");
+  const lessonDate = formatSampleDate(dayOffset);
   return createLine(id, "Private lesson", `${firstName} · ${lessonDate}, 15:15`, 6800);
 }
 

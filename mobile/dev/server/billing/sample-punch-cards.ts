@@ -1,9 +1,8 @@
-import { formatDate } from "@/lib/format-datetime";
 import type { CreditTransactionKind } from "@/types/api";
 
+import { formatSampleDate, getSampleDate } from "../sample-dates";
 import { studentIds } from "../state/accounts";
 import type { PunchCardRow } from "../state/billing";
-import { getSampleDate } from "./sample-dates";
 
 export const punchCardIds = {
   anna: "1",
@@ -86,7 +85,7 @@ function createCard(
   history: Entry[],
 ): PunchCardRow {
   const transactions = history.map(([kind, title, dayOffset], index) => {
-    const lessonDate = formatDate(getSampleDate(dayOffset + 4), "weekdayShort");
+    const lessonDate = formatSampleDate(dayOffset + 4);
     return {
       id: `${card.id}0${index}`,
       kind,

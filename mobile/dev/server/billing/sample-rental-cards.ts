@@ -1,6 +1,6 @@
+import { getSampleDate } from "../sample-dates";
 import { studentIds } from "../state/accounts";
 import type { RentalCardRow } from "../state/billing";
-import { getSampleDate } from "./sample-dates";
 
 export const rentalCardIds = {
   mia: "1",

@@ -1,7 +1,7 @@
 import type { LessonRequest } from "@/types/api";
 
-import { getSampleDate } from "../billing/sample-dates";
 import { bookingIds } from "../lessons/sample-bookings";
+import { getSampleDate } from "../sample-dates";
 import { studentIds } from "../state/accounts";
 
 export const requestIds = { pending: "4", accepted: "3", declined: "2", withdrawn: "1" };

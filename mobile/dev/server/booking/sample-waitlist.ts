@@ -1,7 +1,8 @@
 import { MINUTE_MS, toOffsetDateTime } from "@/lib/datetime";
 
-import { getSampleDate } from "../billing/sample-dates";
 import { slotIds } from "../lessons/sample-timetable";
+import { ALPENHORN_UTC_OFFSET_MINUTES } from "../local-time";
+import { getSampleDate } from "../sample-dates";
 import { studentIds } from "../state/accounts";
 import type { WaitlistRow } from "../state/booking";
 
@@ -22,7 +23,7 @@ export function createSampleWaitlist(): WaitlistRow[] {
       studentId: studentIds.theo,
       slotId: slotIds.theoOffered,
       state: "Offered",
-      offerExpiresAt: toOffsetDateTime(Date.now() + 90 * MINUTE_MS, 60),
+      offerExpiresAt: toOffsetDateTime(Date.now() + 90 * MINUTE_MS, ALPENHORN_UTC_OFFSET_MINUTES),
       createdAt,
     },
   ];

@@ -1,4 +1,3 @@
-import { toOffsetDateTime } from "@/lib/datetime";
 import { formatDateTime } from "@/lib/format-datetime";
 import { joinDetails } from "@/lib/text";
 import type { Cancellation } from "@/types/api";
@@ -6,6 +5,7 @@ import type { Cancellation } from "@/types/api";
 import { issueCreditNote } from "../billing/invoices";
 import { addCreditTransaction } from "../billing/punch-cards";
 import { requireRow } from "../http";
+import { getLocalNow } from "../local-time";
 import type { ServerState } from "../state/server-state";
 import { getBooking } from "./bookings";
 import { getSlot } from "./slots";
@@ -21,7 +21,7 @@ export function cancelBooking(
   const slot = getSlot(state, booking.slotId);
   const center = requireRow(state.centers.find(({ id }) => id === slot.centerId));
   const { punchCardId, credits, amountCents } = booking.charge;
-  const cancelledAt = toOffsetDateTime(Date.now(), center.utcOffsetMinutes);
+  const cancelledAt = getLocalNow(center);
 
   booking.state = "Cancelled";
   booking.cancellation = { cancelledAt, cancelledBy, reason, refunded: true };

@@ -1,9 +1,9 @@
 import { HOUR_MS } from "@/lib/datetime";
 import type { Cancellation, Evaluation } from "@/types/api";
 
-import { getSampleDate } from "../billing/sample-dates";
 import { invoiceIds } from "../billing/sample-invoices";
 import { punchCardIds } from "../billing/sample-punch-cards";
+import { getSampleDate } from "../sample-dates";
 import { studentIds } from "../state/accounts";
 import { centerIds, getLevelName } from "../state/centers";
 import type { LessonsState } from "../state/lessons";

@@ -1,8 +1,8 @@
-import { toOffsetDateTime } from "@/lib/datetime";
 import type { ServerEvent } from "@/services/socket/socket-events";
 import type { Attachment, AttachmentKind, Center, Message, MessageReadEvent } from "@/types/api";
 
 import { requireRow } from "../http";
+import { getLocalNow } from "../local-time";
 import { buildAttachment, buildMessage, type StoredAttachment } from "../state/messaging";
 import type { ServerState } from "../state/server-state";
 
@@ -34,7 +34,7 @@ export function addMessage(
     id: state.createId(),
     accountId,
     sequence: listMessages(state, accountId).length + 1,
-    sentAt: getLocalNow(state, accountId),
+    sentAt: getLocalNow(getAccountCenter(state, accountId)),
     ...fields,
   });
   state.messaging.messages.push(message);
@@ -48,7 +48,7 @@ export function markMessagesRead(
   accountId: string,
   range: Pick<MessageReadEvent, "fromStaff" | "upToSequence">,
 ): void {
-  const readAt = getLocalNow(state, accountId);
+  const readAt = getLocalNow(getAccountCenter(state, accountId));
   for (const message of listMessages(state, accountId).slice(0, range.upToSequence)) {
     if (message.fromStaff === range.fromStaff) {
       message.readAt ??= readAt;
@@ -79,8 +79,4 @@ export function getAttachment(
       (row) => row.accountId === accountId && row.attachment.url === url,
     ),
   );
-}
-
-function getLocalNow(state: ServerState, accountId: string): string {
-  return toOffsetDateTime(Date.now(), getAccountCenter(state, accountId).utcOffsetMinutes);
 }

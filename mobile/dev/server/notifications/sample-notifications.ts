@@ -1,9 +1,8 @@
-import { formatDate } from "@/lib/format-datetime";
 import type { Notification } from "@/types/api";
 
-import { getSampleDate } from "../billing/sample-dates";
 import { invoiceIds } from "../billing/sample-invoices";
 import { bookingIds } from "../lessons/sample-bookings";
+import { formatSampleDate, getSampleDate } from "../sample-dates";
 import { studentIds } from "../state/accounts";
 import { buildNotification, type NotificationFields } from "./inbox";
 
@@ -11,10 +10,6 @@ const SAMPLE_UNREAD_COUNT = 2;
 
 function getSampleTime(dayOffset: number, time: string): string {
   return `${getSampleDate(dayOffset)}T${time}:00+01:00`;
-}
-
-function formatSampleDate(dayOffset: number): string {
-  return formatDate(getSampleDate(dayOffset), "weekdayShort");
 }
 
 export function createSampleNotifications(): Notification[] {

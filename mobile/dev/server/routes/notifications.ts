@@ -1,7 +1,7 @@
-import { toOffsetDateTime } from "@/lib/datetime";
-import type { Center, DeletionRequest } from "@/types/api";
+import type { DeletionRequest } from "@/types/api";
 
 import { getPage, requireRow } from "../http";
+import { getLocalNow } from "../local-time";
 import { getPrefs, listNotifications } from "../notifications/inbox";
 import { listReminders } from "../notifications/reminders";
 import { type AccountContext, defineRoute, type Route } from "../route";
@@ -70,8 +70,4 @@ function addDeletionRequest({ state, account, center }: AccountContext): Deletio
   };
   state.notifications.deletionRequests.push(request);
   return request;
-}
-
-function getLocalNow(center: Center): string {
-  return toOffsetDateTime(Date.now(), center.utcOffsetMinutes);
 }

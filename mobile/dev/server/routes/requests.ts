@@ -1,9 +1,10 @@
-import { getToday, toOffsetDateTime } from "@/lib/datetime";
+import { getToday } from "@/lib/datetime";
 import { countCharacters } from "@/lib/text";
 import type { LessonRequest, LessonRequestInput } from "@/types/api";
 
 import { runIdempotently } from "../booking/idempotency";
 import { getPage, HttpError, requireRow } from "../http";
+import { getLocalNow } from "../local-time";
 import { type AccountContext, defineRoute, type Route } from "../route";
 
 const MAX_NOTE_LENGTH = 500;
@@ -28,7 +29,7 @@ function createRequest({
     state: "Pending",
     bookingId: null,
     declineReason: "",
-    createdAt: toOffsetDateTime(Date.now(), center.utcOffsetMinutes),
+    createdAt: getLocalNow(center),
   };
   state.booking.requests.unshift(request);
   return request;

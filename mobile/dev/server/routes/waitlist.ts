@@ -1,9 +1,9 @@
-import { toOffsetDateTime } from "@/lib/datetime";
 import type { StudentSlotInput, WaitlistEntry } from "@/types/api";
 
 import { findSlotRefusal } from "../booking/quote";
 import { closeEntry, findOpenEntry, serializeEntry } from "../booking/waitlist";
 import { HttpError, requireRow } from "../http";
+import { getLocalNow } from "../local-time";
 import { type AccountContext, defineRoute, type Route } from "../route";
 import type { WaitlistRow } from "../state/booking";
 
@@ -32,7 +32,7 @@ function joinWaitlist({
     id: state.createId(),
     state: "Waiting",
     offerExpiresAt: null,
-    createdAt: toOffsetDateTime(Date.now(), center.utcOffsetMinutes),
+    createdAt: getLocalNow(center),
   };
   state.booking.waitlist.push(row);
   return serializeEntry(state, row);

@@ -4,9 +4,8 @@ import type { ServerEvent } from "@/services/socket/socket-events";
 import type { Attachment, AttachmentKind, Message } from "@/types/api";
 
 import { SAMPLE_PHOTO } from "../../gateways/sample-photo";
+import { ALPENHORN_UTC_OFFSET_MINUTES } from "../local-time";
 import { accountIds } from "./accounts";
-
-const ALPENHORN_UTC_OFFSET_MINUTES = 60;
 
 export interface StoredAttachment {
   accountId: string;

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 
+import { getUnsentWarning } from "@/components/messages/unsent-warning";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { useServices } from "@/hooks/use-services";
-import { formatCount, pluralizeNoun } from "@/lib/plural";
 import { readOutbox } from "@/services/messaging/outbox-storage";
 
 interface EndSessionButtonProps {
@@ -43,8 +43,7 @@ export function EndSessionButton({
       <ConfirmSheet
         destructive
         visible={status === "confirming"}
-        title={`${formatCount(unsentCount, "message")} not sent yet`}
-        message={`If you go on, the center won’t receive ${pluralizeNoun(unsentCount, "it", "them")}.`}
+        {...getUnsentWarning(unsentCount)}
         confirmLabel={`${label} anyway`}
         onConfirm={() => setStatus("confirmed")}
         onClose={() => setStatus("idle")}

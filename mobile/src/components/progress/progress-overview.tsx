@@ -9,7 +9,7 @@ import type { Progress } from "@/types/api";
 
 import { AttendanceTotals } from "./attendance-totals";
 import { LevelCard } from "./level-card";
-import { LevelLadder } from "./level-ladder";
+import { LevelSteps } from "./level-steps";
 import { SkillHistory } from "./skill-history";
 
 export function ProgressOverview({ progress }: { progress: Progress }): ReactElement {
@@ -31,7 +31,7 @@ export function ProgressOverview({ progress }: { progress: Progress }): ReactEle
         )}
       </Card>
       <SectionLabel title="Levels" />
-      <LevelLadder progress={progress} />
+      <LevelSteps progress={progress} />
     </>
   );
 }

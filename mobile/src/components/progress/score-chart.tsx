@@ -13,7 +13,7 @@ const AXIS_WIDTH = 14;
 const MAX_MARKER_COUNT = 20;
 const GRID_SCORES = [1, 3, 5];
 
-function getY(score: number): number {
+function getScoreY(score: number): number {
   const fraction = (MAX_SCORE - score) / (MAX_SCORE - MIN_SCORE);
   return PLOT_INSET + fraction * (HEIGHT - 2 * PLOT_INSET);
 }
@@ -24,10 +24,10 @@ export function ScoreChart({ scores }: { scores: number[] }): ReactElement {
   const [width, setWidth] = useState(0);
   const left = AXIS_WIDTH + PLOT_INSET;
   const step = (width - left - PLOT_INSET) / (scores.length - 1);
-  const points = scores.map((score, index) => ({ x: left + index * step, y: getY(score) }));
+  const points = scores.map((score, index) => ({ x: left + index * step, y: getScoreY(score) }));
   const line = points.map(({ x, y }) => `${x},${y}`).join(" ");
   const right = left + (scores.length - 1) * step;
-  const area = `${left},${getY(MIN_SCORE)} ${line} ${right},${getY(MIN_SCORE)}`;
+  const area = `${left},${getScoreY(MIN_SCORE)} ${line} ${right},${getScoreY(MIN_SCORE)}`;
   const markers = points.length > MAX_MARKER_COUNT ? points.slice(-1) : points;
   const { fontFamily, fontSize } = typeScale.tab;
 
@@ -36,7 +36,7 @@ export function ScoreChart({ scores }: { scores: number[] }): ReactElement {
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
           {GRID_SCORES.map((score) => (
-            <G key={score} transform={`translate(0 ${getY(score)})`}>
+            <G key={score} transform={`translate(0 ${getScoreY(score)})`}>
               <SvgText y={4} fill={colors.muted} fontFamily={fontFamily} fontSize={fontSize}>
                 {score}
               </SvgText>

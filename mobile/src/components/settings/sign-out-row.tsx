@@ -1,10 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import { type ReactElement, useState } from "react";
 
+import { getUnsentWarning } from "@/components/messages/unsent-warning";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { InlineNotice } from "@/components/ui/inline-notice";
 import { useUnsentMessageCount } from "@/hooks/use-unsent-message-count";
-import { formatCount, pluralizeNoun } from "@/lib/plural";
 
 import { MenuRow } from "./menu-row";
 
@@ -35,13 +35,7 @@ export function SignOutRow({ icon, title, message, onConfirmed }: SignOutRowProp
         onClose={() => setStatus("idle")}
         onClosed={status === "confirmed" ? onConfirmed : undefined}
       >
-        {hasUnsentMessages && (
-          <InlineNotice
-            tone="warning"
-            title={`${formatCount(unsentCount, "message")} not sent yet`}
-            message={`If you go on, the center won’t receive ${pluralizeNoun(unsentCount, "it", "them")}.`}
-          />
-        )}
+        {hasUnsentMessages && <InlineNotice tone="warning" {...getUnsentWarning(unsentCount)} />}
       </ConfirmSheet>
     </>
   );

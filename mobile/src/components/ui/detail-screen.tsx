@@ -19,8 +19,6 @@ const FOCUSED_FIELD_MARGIN = 48;
 
 interface DetailScreenProps {
   title: string;
-  /** Defaults to the previous screen, or Home for a screen that a link opened. */
-  onBack?: () => void;
   /** An `IconButton` at the right of the header. */
   headerAction?: ReactNode;
   /** Full-width content between the header and the body, such as the offline banner. */
@@ -33,14 +31,14 @@ interface DetailScreenProps {
   children: ReactNode;
 }
 
-export function navigateBack(): void {
+/** A screen that a link opened has no previous screen, and returns to Home. */
+function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }
 
 export function DetailScreen({
   title,
-  onBack = navigateBack,
   headerAction,
   banner,
   footer,
@@ -57,7 +55,7 @@ export function DetailScreen({
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="flex-row items-center gap-2 px-page py-2">
-        <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+        <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} />
         <Text
           role="heading"
           variant="rowTitle"

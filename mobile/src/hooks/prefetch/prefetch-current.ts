@@ -1,11 +1,11 @@
 import type { Services } from "@/services/services";
 import type { Me } from "@/types/api";
 
-import { createBookingsOptions, createScheduleOptions } from "../use-bookings";
-import { createInvoicesOptions } from "../use-invoices";
+import { createBookingsQueryOptions, createScheduleQueryOptions } from "../use-bookings";
+import { createInvoicesQueryOptions } from "../use-invoices";
 import { createNotificationsQueryOptions } from "../use-notifications";
-import { createPunchCardsOptions } from "../use-punch-cards";
-import { createRentalCardsOptions } from "../use-rental-cards";
+import { createPunchCardsQueryOptions } from "../use-punch-cards";
+import { createRentalCardsQueryOptions } from "../use-rental-cards";
 
 /** Caches what a family needs today: upcoming lessons, cards, invoices and the inbox. */
 export async function prefetchCurrentData(
@@ -18,20 +18,20 @@ export async function prefetchCurrentData(
   if (features.includes("lessons")) {
     await Promise.all([
       ...students.map(({ id }) =>
-        queryClient.prefetchInfiniteQuery(createBookingsOptions(api, id, "upcoming")),
+        queryClient.prefetchInfiniteQuery(createBookingsQueryOptions(api, id, "upcoming")),
       ),
-      students.length > 1 && queryClient.prefetchQuery(createScheduleOptions(api)),
+      students.length > 1 && queryClient.prefetchQuery(createScheduleQueryOptions(api)),
     ]);
   }
   await Promise.all([
     ...students.flatMap(({ id }) => [
       features.includes("punchcards") &&
-        queryClient.prefetchQuery(createPunchCardsOptions(services, id)),
+        queryClient.prefetchQuery(createPunchCardsQueryOptions(services, id)),
       features.includes("wallet") &&
-        queryClient.prefetchQuery(createRentalCardsOptions(services, id)),
+        queryClient.prefetchQuery(createRentalCardsQueryOptions(services, id)),
     ]),
     features.includes("invoices") &&
-      queryClient.prefetchInfiniteQuery(createInvoicesOptions(services)),
+      queryClient.prefetchInfiniteQuery(createInvoicesQueryOptions(services)),
     queryClient.prefetchInfiniteQuery(createNotificationsQueryOptions(api)),
   ]);
 }

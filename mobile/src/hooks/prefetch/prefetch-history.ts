@@ -4,13 +4,13 @@ import type { Services } from "@/services/services";
 import type { Feature, Me, PunchCard } from "@/types/api";
 
 import type { PagedQueryOptions } from "../paged-query-options";
-import { createBookingsOptions } from "../use-bookings";
+import { createBookingsQueryOptions } from "../use-bookings";
 import { createDeletionRequestQueryOptions } from "../use-deletion-request";
 import { createNotifyPrefsQueryOptions } from "../use-notify-prefs";
-import { createProgressOptions } from "../use-progress";
-import { createCreditHistoryOptions, createPunchCardsOptions } from "../use-punch-cards";
+import { createProgressQueryOptions } from "../use-progress";
+import { createCreditHistoryQueryOptions, createPunchCardsQueryOptions } from "../use-punch-cards";
 import { createRequestsQueryOptions } from "../use-requests";
-import { createWaitlistOptions } from "../use-waitlist";
+import { createWaitlistQueryOptions } from "../use-waitlist";
 
 const HISTORY_STALE_TIME_MS = 6 * HOUR_MS;
 /** Per student. Keeps the number of requests flat as old cards accumulate. */
@@ -37,7 +37,7 @@ async function prefetchStudentHistory(
   features: Feature[],
 ): Promise<void> {
   const { api, queryClient } = services;
-  const { queryKey: punchCardsKey } = createPunchCardsOptions(services, studentId);
+  const { queryKey: punchCardsKey } = createPunchCardsQueryOptions(services, studentId);
   const punchCards = features.includes("punchcards")
     ? (queryClient.getQueryData<PunchCard[]>(punchCardsKey) ?? [])
     : [];
@@ -46,16 +46,16 @@ async function prefetchStudentHistory(
 
   await Promise.all([
     features.includes("lessons") &&
-      prefetchFirstPage(createBookingsOptions(api, studentId, "completed")),
+      prefetchFirstPage(createBookingsQueryOptions(api, studentId, "completed")),
     features.includes("lessons") &&
-      queryClient.prefetchQuery(extendStaleTime(createProgressOptions(api, studentId))),
+      queryClient.prefetchQuery(extendStaleTime(createProgressQueryOptions(api, studentId))),
     features.includes("booking") &&
-      queryClient.prefetchQuery(extendStaleTime(createWaitlistOptions(api, studentId))),
+      queryClient.prefetchQuery(extendStaleTime(createWaitlistQueryOptions(api, studentId))),
     features.includes("requests") && prefetchFirstPage(createRequestsQueryOptions(api, studentId)),
     isRouteAvailable("bookings", features) &&
-      prefetchFirstPage(createBookingsOptions(api, studentId, "all")),
+      prefetchFirstPage(createBookingsQueryOptions(api, studentId, "all")),
     ...punchCards
       .slice(0, PREFETCHED_CARD_COUNT)
-      .map(({ id }) => prefetchFirstPage(createCreditHistoryOptions(services, id))),
+      .map(({ id }) => prefetchFirstPage(createCreditHistoryQueryOptions(services, id))),
   ]);
 }

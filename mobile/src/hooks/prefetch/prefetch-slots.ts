@@ -2,7 +2,11 @@ import { MINUTE_MS } from "@/lib/datetime";
 import type { Services } from "@/services/services";
 import type { Student } from "@/types/api";
 
-import { createSlotDaysOptions, createSlotsOptions, getInitialSlotFilter } from "../use-slots";
+import {
+  createSlotDaysQueryOptions,
+  createSlotsQueryOptions,
+  getInitialSlotFilter,
+} from "../use-slots";
 
 // Unlike other searches, this one stays in memory until the Book tab opens and refetches it.
 const CACHE_OPTIONS = { staleTime: 15 * MINUTE_MS, gcTime: Infinity };
@@ -15,11 +19,11 @@ export async function prefetchSlots(
   const filter = getInitialSlotFilter(student);
   await Promise.all([
     queryClient.prefetchInfiniteQuery({
-      ...createSlotsOptions(api, student.id, filter),
+      ...createSlotsQueryOptions(api, student.id, filter),
       ...CACHE_OPTIONS,
     }),
     queryClient.prefetchQuery({
-      ...createSlotDaysOptions(api, student.id, filter),
+      ...createSlotDaysQueryOptions(api, student.id, filter),
       ...CACHE_OPTIONS,
     }),
   ]);

@@ -29,7 +29,7 @@ export function createQueryClient(): QueryClient {
         refetchOnWindowFocus: "always",
         refetchInterval: ({ state }) => isServingFallback(state) && FAILED_READ_RETRY_MS,
       },
-      // The default pauses an offline mutation and sends it on reconnect, unasked.
+      // The default pauses an offline mutation and sends it on reconnect with no confirmation.
       mutations: { networkMode: "always" },
     },
   });

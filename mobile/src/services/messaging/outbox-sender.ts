@@ -80,7 +80,7 @@ export function startOutboxSender(
   }
 
   async function handleFailure(clientId: string, error: unknown): Promise<void> {
-    // A long queue reaches the frame rate limit, which is no fault of this message.
+    // A long queue reaches the frame rate limit, which must use no attempt.
     if (isFrameThrottled(error)) {
       return waitForDelay(MAX_BACKOFF_MS);
     }

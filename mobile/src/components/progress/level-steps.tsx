@@ -75,7 +75,7 @@ function LevelStep(props: LevelStepProps): ReactElement {
   );
 }
 
-export function LevelLadder({
+export function LevelSteps({
   progress: { levels, levelCode },
 }: {
   progress: Progress;
