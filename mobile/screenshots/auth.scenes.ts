@@ -1,10 +1,10 @@
 import { defineScenes, type SceneContext } from "./define-scenes";
+import { disconnectNetwork, pressButton } from "./steps";
 
 const picker = { route: "/", signedInAs: null };
 const signIn = { ...picker, tenantId: "alpenhorn" };
 
-const pressSignIn = ({ page }: SceneContext) =>
-  page.getByRole("button", { name: "Sign in" }).click();
+const pressSignIn = ({ page }: SceneContext) => pressButton(page, "Sign in");
 
 defineScenes({
   centers: { ...picker, readyText: "Polderpiste" },
@@ -16,7 +16,7 @@ defineScenes({
   },
   "centers-offline": {
     ...picker,
-    arrange: ({ gateways }) => gateways.network.setOnline(false),
+    arrange: disconnectNetwork,
     readyText: "Retry",
   },
   "sign-in": { ...signIn, readyText: "Change center" },
@@ -29,7 +29,7 @@ defineScenes({
   "sign-in-offline": {
     ...signIn,
     tenantId: "cedar-ridge",
-    arrange: ({ gateways }) => gateways.network.setOnline(false),
+    arrange: disconnectNetwork,
     readyText: "Reconnect to sign in",
   },
   "sign-in-expired": {

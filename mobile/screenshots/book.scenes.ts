@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { MONDAY, pressButton, selectRadio, TUESDAY } from "./booking-steps";
 import { defineScenes } from "./define-scenes";
+import { disconnectNetwork, MONDAY, pressButton, selectRadio, TUESDAY } from "./steps";
 
 const route = "/book";
 
@@ -64,11 +64,18 @@ defineScenes({
     readyText: "Retry",
   },
   offline: {
-    route: "/lessons",
+    route,
     act: async ({ page, changeApp }) => {
-      await page.getByText("Today, 14:12").waitFor();
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
-      await page.getByRole("tab", { name: "Book" }).click();
+      await page.getByText("Short turns").first().waitFor();
+      await changeApp(disconnectNetwork);
+    },
+    readyText: "Offline, updated",
+  },
+  "offline-uncached": {
+    route,
+    arrange: ({ server }) => {
+      server.addFault("GET /slots", { drop: "request" });
+      server.addFault("GET /slots/days", { drop: "request" });
     },
     readyText: "needs a connection",
   },

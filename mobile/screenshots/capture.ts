@@ -1,6 +1,8 @@
 import { setTimeout } from "node:timers/promises";
 
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
+
+import { findViolations } from "./find-violations";
 
 interface Phone {
   width: number;
@@ -24,7 +26,7 @@ export function emulateDefaultPhone(page: Page): Promise<void> {
   return emulatePhone(page, DEFAULT_PHONE);
 }
 
-/** Writes `<pathPrefix>-<width>-<scheme>.png` for both phones and both color schemes. */
+/** Writes `<pathPrefix>-<width>-<scheme>.png` for both phones and schemes, and checks each layout. */
 export async function captureVariants(
   page: Page,
   pathPrefix: string,
@@ -32,10 +34,13 @@ export async function captureVariants(
 ): Promise<void> {
   for (const phone of [DEFAULT_PHONE, SMALL_PHONE]) {
     await emulatePhone(page, { ...phone, height: height ?? phone.height });
+    // A resized list measures its rows again before it restores its scroll position.
+    await setTimeout(SETTLE_MS);
     for (const colorScheme of ["light", "dark"] as const) {
       await page.emulateMedia({ colorScheme });
       await setTimeout(SETTLE_MS);
       await page.screenshot({ path: `${pathPrefix}-${phone.width}-${colorScheme}.png` });
     }
+    expect.soft(await page.evaluate(findViolations), `At width ${phone.width}`).toEqual([]);
   }
 }

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { openSlot, pressButton, selectRadio } from "./booking-steps";
 import { defineScenes, type Scene } from "./define-scenes";
+import { disconnectNetwork, openSlot, pressButton, selectRadio } from "./steps";
 
 const route = "/book";
 
@@ -102,7 +102,7 @@ defineScenes({
     route,
     act: async ({ page, changeApp }) => {
       await openCreditSlot(page);
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
+      await changeApp(disconnectNetwork);
     },
     readyText: "Reconnect to book",
   },

@@ -28,6 +28,8 @@ export interface Scene extends Partial<MemoryAppOptions> {
   readyText?: string | RegExp;
   /** Replaces the phone's height, to show the whole of a long screen. */
   height?: number;
+  /** Page errors that match do not fail the scene. */
+  expectedError?: RegExp;
 }
 
 async function openScene(page: Page, scene: Scene): Promise<void> {
@@ -70,7 +72,7 @@ export function defineScenes(scenes: Record<string, Scene>): void {
         // A failed scene is captured too, as its picture usually shows the cause.
         const feature = path.basename(fileName, ".scenes.ts");
         await captureVariants(page, path.join(__dirname, "output", feature, name), scene.height);
-        expect.soft(pageErrors).toEqual([]);
+        expect.soft(pageErrors.filter((error) => !scene.expectedError?.test(error))).toEqual([]);
       }
     });
   }

@@ -1,4 +1,5 @@
 import { defineScenes } from "./define-scenes";
+import { disconnectNetwork, pressButton } from "./steps";
 
 defineScenes({
   list: { route: "/invoices", readyText: "Overdue" },
@@ -12,7 +13,7 @@ defineScenes({
     route: "/invoice/4",
     act: async ({ page, changeApp }) => {
       await page.getByText("How to pay").waitFor();
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
+      await changeApp(disconnectNetwork);
     },
     readyText: "Offline, updated",
   },
@@ -21,7 +22,7 @@ defineScenes({
   "paid-share-failed": {
     route: "/invoice/6",
     arrange: ({ server }) => server.addFault("GET /invoices/{id}/pdf", { drop: "request" }),
-    act: ({ page }) => page.getByRole("button", { name: "Share PDF" }).click(),
+    act: ({ page }) => pressButton(page, "Share PDF"),
     readyText: "Couldn’t get the PDF",
   },
   yen: { route: "/invoice/7", tenantId: "yukimori", readyText: "How to pay" },

@@ -2,13 +2,11 @@ import type { Page } from "@playwright/test";
 
 import { bookingIds } from "../dev/server/lessons/sample-bookings";
 import { defineScenes } from "./define-scenes";
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true }).click();
+import { disconnectNetwork, pressExactButton } from "./steps";
 
 async function cancelLesson(page: Page): Promise<void> {
-  await pressButton(page, "Cancel lesson");
-  await pressButton(page, "Yes, cancel lesson");
+  await pressExactButton(page, "Cancel lesson");
+  await pressExactButton(page, "Yes, cancel lesson");
 }
 
 const route = `/lesson/${bookingIds.miaLater}`;
@@ -28,12 +26,12 @@ defineScenes({
   },
   "cancel-credits": {
     route,
-    act: ({ page }) => pressButton(page, "Cancel lesson"),
+    act: ({ page }) => pressExactButton(page, "Cancel lesson"),
     readyText: "What comes back",
   },
   "cancel-invoice": {
     route: `/lesson/${bookingIds.theoInvoiced}`,
-    act: ({ page }) => pressButton(page, "Cancel lesson"),
+    act: ({ page }) => pressExactButton(page, "Cancel lesson"),
     readyText: "What comes back",
   },
   "cancel-expired-card": {
@@ -41,7 +39,7 @@ defineScenes({
     arrange: ({ server }) => {
       for (const card of server.state.billing.punchCards) card.expiresOn = "2027-01-07";
     },
-    act: ({ page }) => pressButton(page, "Cancel lesson"),
+    act: ({ page }) => pressExactButton(page, "Cancel lesson"),
     readyText: "This punch card has expired",
   },
   "cancel-pending": {
@@ -60,14 +58,14 @@ defineScenes({
   "calendar-denied": {
     route,
     arrange: ({ gateways }) => gateways.calendar.setResult("denied"),
-    act: ({ page }) => pressButton(page, "Add to calendar"),
+    act: ({ page }) => pressExactButton(page, "Add to calendar"),
     readyText: "Open settings",
   },
   offline: {
     route,
     act: async ({ page, changeApp }) => {
       await page.getByText("Meeting point").waitFor();
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
+      await changeApp(disconnectNetwork);
     },
     readyText: "Reconnect to cancel",
   },

@@ -1,10 +1,5 @@
-import type { Page } from "@playwright/test";
-
 import { defineScenes, type Scene } from "./define-scenes";
-
-const selectStudent = (page: Page, name: string) =>
-  page.getByRole("radio", { name }).last().click();
-const selectTab = (page: Page, name: string) => page.getByRole("tab", { name }).click();
+import { disconnectNetwork, pressButton, selectRadio, selectTab } from "./steps";
 
 const removeBookings: Scene["arrange"] = ({ server }) => {
   server.state.lessons.bookings = [];
@@ -13,13 +8,13 @@ const removeBookings: Scene["arrange"] = ({ server }) => {
 defineScenes({
   upcoming: {
     route: "/lessons",
-    act: ({ page }) => selectStudent(page, "Mia"),
+    act: ({ page }) => selectRadio(page, "Mia"),
     readyText: "Tomorrow, 10:00",
   },
   completed: {
     route: "/lessons",
     act: async ({ page }) => {
-      await selectStudent(page, "Mia");
+      await selectRadio(page, "Mia");
       await selectTab(page, "Completed");
     },
     readyText: "Missed",
@@ -35,16 +30,18 @@ defineScenes({
     },
     readyText: "Now, until 11:00",
   },
-  "long-names": {
+  "many-rows": {
     route: "/lessons",
-    arrange: ({ server }) => {
-      for (const slot of server.state.lessons.slots) {
-        slot.title = "Off-piste and avalanche awareness for teenagers";
-        slot.instructorFirstName = "Maximiliane-Theresia";
-        slot.meetingPoint = "Gaislachkogl middle station, behind the restaurant terrace";
-      }
+    arrange: ({ server: { state } }) => {
+      const { bookings, slots } = state.lessons;
+      state.lessons.bookings = bookings
+        .slice(0, 1)
+        .flatMap((booking) => slots.map(({ id }) => ({ ...booking, id, slotId: id })));
     },
-    readyText: "Today, 14:12",
+    act: async ({ page }) => {
+      await page.getByText("This week").hover();
+      await page.mouse.wheel(0, 1500);
+    },
   },
   "empty-one-student": {
     route: "/lessons",
@@ -70,8 +67,8 @@ defineScenes({
   offline: {
     route: "/lessons",
     act: async ({ page, changeApp }) => {
-      await page.getByText("Today, 14:12").waitFor();
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
+      await page.getByText("Today, 14:00").waitFor();
+      await changeApp(disconnectNetwork);
     },
     readyText: "Offline, updated",
   },
@@ -82,14 +79,14 @@ defineScenes({
   },
   "schedule-day": {
     route: "/schedule",
-    act: ({ page }) => page.getByRole("button", { name: "Next day" }).click(),
+    act: ({ page }) => pressButton(page, "Next day"),
     readyText: "2 lessons",
   },
   "schedule-week": {
     route: "/schedule",
     act: async ({ page }) => {
       await selectTab(page, "Week");
-      await page.getByRole("button", { name: "Next week" }).click();
+      await pressButton(page, "Next week");
     },
     readyText: "Lifts closed for wind",
     height: 1000,
@@ -102,7 +99,7 @@ defineScenes({
   },
   progress: {
     route: "/progress",
-    act: ({ page }) => selectStudent(page, "Mia"),
+    act: ({ page }) => selectRadio(page, "Mia"),
     readyText: "Since 2 January 2027",
     height: 1620,
   },

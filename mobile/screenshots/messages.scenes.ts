@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { defineScenes, type SceneContext } from "./define-scenes";
+import { disconnectNetwork, pressExactButton } from "./steps";
 
 const route = "/messages";
 
@@ -8,22 +9,18 @@ const route = "/messages";
 const INITIAL_SCROLL_MS = 1000;
 const GESTURE_STEP_COUNT = 20;
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
-
 function typeMessage(page: Page, text: string) {
   return page.getByRole("textbox", { name: "Message" }).fill(text);
 }
 
 async function sendText(page: Page, text: string) {
   await typeMessage(page, text);
-  await pressButton(page, "Send");
+  await pressExactButton(page, "Send");
 }
 
 async function attachPhoto(page: Page) {
-  await pressButton(page, "Add a photo");
-  await pressButton(page, "Choose from library");
+  await pressExactButton(page, "Add a photo");
+  await pressExactButton(page, "Choose from library");
   await page.getByText("Photo attached").waitFor();
 }
 
@@ -32,7 +29,7 @@ async function goOffline({ page, changeApp }: SceneContext) {
     .getByText(/Found it/)
     .first()
     .waitFor();
-  await changeApp(({ gateways }) => gateways.network.setOnline(false));
+  await changeApp(disconnectNetwork);
 }
 
 type TouchPoints = { x: number; y: number }[];
@@ -72,6 +69,10 @@ defineScenes({
   thread: { route, readyText: /Found it/, height: 1100 },
   queued: {
     route,
+    arrange: ({ server }) => {
+      const { messaging } = server.state;
+      messaging.messages = messaging.messages.filter(({ text }) => !text.includes("open from"));
+    },
     act: async (context) => {
       await goOffline(context);
       await sendText(context.page, "Thank you, we’ll come by at ten.");
@@ -107,8 +108,8 @@ defineScenes({
     route,
     arrange: ({ gateways }) => gateways.photos.setResult("camera", { type: "denied" }),
     act: async ({ page }) => {
-      await pressButton(page, "Add a photo");
-      await pressButton(page, "Take a photo");
+      await pressExactButton(page, "Add a photo");
+      await pressExactButton(page, "Take a photo");
     },
     readyText: "Camera access is off",
   },
@@ -146,11 +147,15 @@ defineScenes({
       await expect(page.getByText(/· Sent/)).toBeInViewport();
     },
   },
-  "photo-viewer": { route, act: ({ page }) => pressButton(page, "Open photo"), readyText: "Share" },
+  "photo-viewer": {
+    route,
+    act: ({ page }) => pressExactButton(page, "Open photo"),
+    readyText: "Share",
+  },
   "photo-zoomed": {
     route,
     act: async ({ page }) => {
-      await pressButton(page, "Open photo");
+      await pressExactButton(page, "Open photo");
       await page.getByRole("button", { name: "Zoom in" }).waitFor();
       await performGesture(page, (progress) => [
         { x: 170 - 100 * progress, y: 400 },
@@ -166,7 +171,7 @@ defineScenes({
     act: async ({ page }) => {
       await page.locator('img[src^="blob:"]').first().waitFor();
       await serveVideo(page);
-      await pressButton(page, "Play video");
+      await pressExactButton(page, "Play video");
     },
     readyText: "Share",
   },
@@ -179,8 +184,8 @@ defineScenes({
     route,
     arrange: ({ server }) => server.addFault("GET /attachments/{id}", { drop: "request" }),
     act: async ({ page }) => {
-      await pressButton(page, "Open photo");
-      await pressButton(page, "Share");
+      await pressExactButton(page, "Open photo");
+      await pressExactButton(page, "Share");
     },
     readyText: "Couldn’t share the photo",
   },
@@ -200,7 +205,7 @@ defineScenes({
     arrange: ({ server }) => server.addFault("GET /messages", { drop: "request" }),
     act: async ({ page, changeApp }) => {
       await page.getByRole("button", { name: "Retry" }).waitFor();
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
+      await changeApp(disconnectNetwork);
       await sendText(page, "We’re running ten minutes late.");
     },
     readyText: "Queued",

@@ -1,13 +1,26 @@
-import { defineScenes } from "./define-scenes";
+import { defineScenes, type Scene } from "./define-scenes";
+import { disconnectNetwork, selectRadio } from "./steps";
+
+const addThreeStudents: Scene["arrange"] = ({ server: { state } }) => {
+  const child = { accountId: "1", birthYear: 2018, levelCode: "green-2", levelName: "Green 2" };
+  for (const firstName of ["Paula", "Jakob", "Valentina"]) {
+    state.students.push({ ...child, id: state.createId(), firstName, isSelf: false });
+  }
+};
 
 defineScenes({
-  "home-offline": {
+  "one-student": { route: "/", tenantId: "yukimori", readyText: "Next lesson" },
+  "six-students": {
     route: "/",
-    act: async ({ page, changeApp }) => {
-      await page.getByRole("radio", { name: "Mia" }).click();
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
-    },
-    readyText: "Offline, updated",
+    arrange: addThreeStudents,
+    act: ({ page }) => selectRadio(page, "Jakob"),
+    readyText: "No upcoming lessons",
+  },
+  "six-students-profile": {
+    route: "/profile",
+    arrange: addThreeStudents,
+    readyText: "Valentina",
+    height: 1100,
   },
   "no-students": {
     route: "/",
@@ -16,8 +29,16 @@ defineScenes({
   },
   "nothing-cached": {
     route: "/",
-    arrange: ({ gateways }) => gateways.network.setOnline(false),
+    arrange: disconnectNetwork,
     readyText: "Retry",
+  },
+  "render-error": {
+    route: "/",
+    // The reply breaks the API's contract, so the next lesson's card throws while it renders.
+    arrange: ({ server }) =>
+      server.state.lessons.slots.forEach((slot) => Object.assign(slot, { meetingPoint: {} })),
+    expectedError: /Objects are not valid as a React child/,
+    readyText: "couldn’t show this screen",
   },
   "not-found": { route: "/no/such/page", readyText: "Page not found" },
 });

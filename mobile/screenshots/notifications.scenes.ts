@@ -1,15 +1,13 @@
 import { defineScenes, type Scene } from "./define-scenes";
+import { disconnectNetwork, grantPermission, selectTab } from "./steps";
 
-const grantPermission: Scene["arrange"] = ({ gateways }) =>
-  (gateways.push.permissionStatus = "granted");
-const openReminders: Scene["act"] = ({ page }) =>
-  page.getByRole("tab", { name: "Reminders" }).click();
+const openReminders: Scene["act"] = ({ page }) => selectTab(page, "Reminders");
 
 const route = "/inbox";
 
 defineScenes({
   inbox: { route, arrange: grantPermission, readyText: "Mark all as read" },
-  "inbox-empty": { route, signedInAs: "student@example.com", readyText: "Nothing here yet" },
+  "inbox-empty": { route, signedInAs: "student@example.com", readyText: "No updates yet" },
   "inbox-loading": {
     route,
     arrange: ({ server, gateways }) => {
@@ -30,16 +28,16 @@ defineScenes({
     route,
     act: async ({ page, changeApp }) => {
       await page.getByText("Mark all as read").waitFor();
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
+      await changeApp(disconnectNetwork);
     },
     readyText: /^Offline/,
   },
-  reminders: { route, arrange: grantPermission, act: openReminders, readyText: "Today 10:00" },
+  reminders: { route, arrange: grantPermission, act: openReminders, readyText: "Today, 10:00" },
   "reminders-denied": {
     route,
     arrange: ({ gateways }) => (gateways.push.permissionStatus = "denied"),
     act: openReminders,
-    readyText: "Today 10:00",
+    readyText: "Today, 10:00",
   },
   "reminders-empty": {
     route,

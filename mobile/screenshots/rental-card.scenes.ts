@@ -1,4 +1,5 @@
 import { defineScenes } from "./define-scenes";
+import { pressButton } from "./steps";
 
 const route = "/rental-card/1";
 
@@ -7,7 +8,7 @@ defineScenes({
   saved: {
     route,
     act: async ({ page, changeApp }) => {
-      await page.getByRole("button", { name: "Add to Google Wallet" }).click();
+      await pressButton(page, "Add to Google Wallet");
       await changeApp(({ server, gateways }) => {
         server.state.billing.savedPassUrls = gateways.links.openedUrls;
       });
@@ -18,7 +19,7 @@ defineScenes({
     route,
     arrange: ({ server }) =>
       server.addFault("POST /rental-cards/{id}/wallet-save", { status: 503, code: "unavailable" }),
-    act: ({ page }) => page.getByRole("button", { name: "Add to Google Wallet" }).click(),
+    act: ({ page }) => pressButton(page, "Add to Google Wallet"),
     readyText: "Can’t reach Google Wallet",
   },
   "upcoming-light-brand": {

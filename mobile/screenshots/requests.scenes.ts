@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { MONDAY, pressButton, selectRadio, TUESDAY } from "./booking-steps";
 import { defineScenes } from "./define-scenes";
+import { disconnectNetwork, MONDAY, pressButton, selectRadio, TUESDAY } from "./steps";
 
 const REQUESTS_ROUTE = "/bookings?segment=requests";
 const WAITLIST_ROUTE = "/bookings?segment=waitlist";
@@ -68,7 +68,7 @@ defineScenes({
     route: REQUESTS_ROUTE,
     act: async ({ page, changeApp }) => {
       await selectRadio(page, "Mia");
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
+      await changeApp(disconnectNetwork);
     },
     readyText: "Reconnect to withdraw",
   },

@@ -1,13 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { defineScenes, type Scene } from "./define-scenes";
-
-const grantPermission: Scene["arrange"] = ({ gateways }) =>
-  (gateways.push.permissionStatus = "granted");
+import { defineScenes } from "./define-scenes";
+import { disconnectNetwork, grantPermission, pressButton, selectRadio, selectTab } from "./steps";
 
 async function pressButtons(page: Page, ...names: string[]): Promise<void> {
   for (const name of names) {
-    await page.getByRole("button", { name }).click();
+    await pressButton(page, name);
   }
 }
 
@@ -15,7 +13,7 @@ defineScenes({
   more: {
     route: "/more",
     arrange: grantPermission,
-    act: ({ page }) => page.getByRole("radio", { name: "Mia" }).click(),
+    act: ({ page }) => selectRadio(page, "Mia"),
     readyText: /^On$/,
   },
   "more-full": { route: "/more", readyText: /^Off$/, height: 960 },
@@ -30,7 +28,7 @@ defineScenes({
     arrange: ({ gateways }) => (gateways.push.permissionStatus = "denied"),
     act: async ({ page, changeApp }) => {
       await page.getByRole("switch", { name: "Payments" }).waitFor();
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
+      await changeApp(disconnectNetwork);
     },
     readyText: /Reconnect to/,
   },
@@ -46,9 +44,9 @@ defineScenes({
     arrange: ({ server }) => (server.state.messaging.messages = []),
     act: async ({ page, changeApp }) => {
       await page.getByRole("textbox").fill("Running late");
-      await changeApp(({ gateways }) => gateways.network.setOnline(false));
+      await changeApp(disconnectNetwork);
       await pressButtons(page, "Send");
-      await page.getByRole("tab", { name: "More" }).click();
+      await selectTab(page, "More");
       await pressButtons(page, "Sign out");
     },
     readyText: "1 message not sent yet",

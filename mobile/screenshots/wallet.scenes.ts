@@ -1,14 +1,20 @@
-import { defineScenes, type SceneContext } from "./define-scenes";
+import { defineScenes } from "./define-scenes";
+import { selectRadio } from "./steps";
 
 const route = "/wallet";
 
-function selectStudent(firstName: string) {
-  return ({ page }: SceneContext) => page.getByRole("radio", { name: firstName }).click();
-}
-
 defineScenes({
-  overview: { route, act: selectStudent("Mia"), readyText: "Junior skis and boots" },
-  "expiring-card": { route, act: selectStudent("Theo"), readyText: "Book a lesson", height: 1100 },
+  overview: {
+    route,
+    act: ({ page }) => selectRadio(page, "Mia"),
+    readyText: "Junior skis and boots",
+  },
+  "expiring-card": {
+    route,
+    act: ({ page }) => selectRadio(page, "Theo"),
+    readyText: "Book a lesson",
+    height: 1100,
+  },
   "several-cards": {
     route,
     arrange: ({ server }) => {
