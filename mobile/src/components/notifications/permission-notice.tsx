@@ -28,7 +28,7 @@ export function PermissionNotice(): ReactElement | null {
       <InlineNotice
         icon={BellRing}
         title="Never miss a lesson"
-        message="Get a reminder the day before, and another two hours before it starts."
+        message="Get a reminder 24 hours and 2 hours before each lesson."
         action={{ label: "Turn on notifications", onPress: requestPermission }}
       />
     );

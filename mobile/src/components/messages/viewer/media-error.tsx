@@ -14,6 +14,7 @@ export function MediaError({
   return (
     <ScrollView contentContainerClassName="grow px-page">
       <EmptyState
+        illustration="error"
         title={`Couldn’t load the ${kind}`}
         message="Check your signal and try again."
         action={{ label: "Retry", onPress: onRetry }}
