@@ -29,4 +29,6 @@ module.exports = {
   projects: ["ios", "android"].map(createProject),
   // The first test of a file also transforms and loads every route.
   testTimeout: 60_000,
+  // A worker retains memory from each test file, and would exhaust Node's heap over the suite.
+  workerIdleMemoryLimit: "1GB",
 };
