@@ -11,6 +11,8 @@ x-application: &application
   <<: *service
   build: .
   env_file: .env
+  environment:
+    MEDIA_ROOT: /data/media # Overrides .env, because files outside the volume would be lost.
   volumes:
     - ${MEDIA_VOLUME:-media}:/data/media
     - &secrets ./secrets:/run/secrets:ro

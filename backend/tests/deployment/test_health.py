@@ -1,8 +1,6 @@
 import pytest
 from django.db import OperationalError, connection
 
-from benchmarks.harness.processes import find_free_port
-
 pytestmark = pytest.mark.django_db
 
 
@@ -26,8 +24,8 @@ def test_health_fails_without_the_database(client):
     assert (response.status_code, response.json()) == (503, {"database": False, "redis": True})
 
 
-def test_health_reports_but_tolerates_a_redis_outage(client, settings):
-    location = f"redis://127.0.0.1:{find_free_port()}"
+def test_health_reports_but_tolerates_a_redis_outage(client, settings, closed_port):
+    location = f"redis://127.0.0.1:{closed_port}"
     settings.CACHES = {"default": {**settings.CACHES["default"], "LOCATION": location}}
 
     response = client.get("/health")

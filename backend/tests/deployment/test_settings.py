@@ -4,6 +4,8 @@ import sys
 
 import pytest
 from django.conf import settings
+from django.core.checks import run_checks
+from django.test import override_settings
 
 PRODUCTION_VARIABLES = {
     "SECRET_KEY": secrets.token_hex(32),
@@ -25,6 +27,12 @@ def run_security_checks(**overrides):
     )
 
 
+def list_configuration_errors(**overrides):
+    with override_settings(**{"PUBLIC_URL": PRODUCTION_VARIABLES["PUBLIC_URL"], **overrides}):
+        errors = run_checks(tags=["configuration"], include_deployment_checks=True)
+    return [error.id for error in errors]
+
+
 def test_production_settings_pass_the_security_checks():
     assert "no issues (0 silenced)" in run_security_checks().stdout
 
@@ -42,3 +50,22 @@ def test_short_secret_key_stops_the_start():
 
     assert result.returncode == 1
     assert "security.W009" in result.stderr
+
+
+@pytest.mark.parametrize(
+    "public_url", ["ski.example", "http://ski.example", "https://ski.example/app", "https://"]
+)
+def test_public_url_that_is_no_https_origin_fails_the_checks(public_url):
+    assert list_configuration_errors(PUBLIC_URL=public_url) == ["slopeday.E002"]
+
+
+def test_public_url_can_have_a_port():
+    assert list_configuration_errors(PUBLIC_URL="https://ski.example:8443") == []
+
+
+def test_sender_without_an_address_fails_the_checks():
+    assert list_configuration_errors(DEFAULT_FROM_EMAIL="Slopeday") == ["slopeday.E003"]
+
+
+def test_sender_can_have_a_display_name():
+    assert list_configuration_errors(DEFAULT_FROM_EMAIL="Slopeday <no-reply@ski.example>") == []
