@@ -17,7 +17,7 @@ export function getProcessOptions() {
   const env = {
     ...process.env,
     // No worker runs, so tasks would accumulate in Redis.
-    CELERY_BROKER_URL: "memory://",
+    CELERY_BROKER_URL: "memory://localhost",
     DATABASE_URL: databaseUrl,
     DJANGO_SETTINGS_MODULE: "tests.settings",
     EMAIL_URL: "dummymail://",
