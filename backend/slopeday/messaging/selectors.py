@@ -8,7 +8,8 @@ PREVIEW_LENGTH = 140
 
 
 def list_messages(*, account: Account) -> QuerySet[Message]:
-    return account.messages.select_related("attachment")
+    # MySQL runs a join with a nearly empty table as a hash join, and then sorts the whole thread.
+    return account.messages.prefetch_related("attachment")
 
 
 def list_unread_messages(*, account: Account, from_staff: bool) -> QuerySet[Message]:
