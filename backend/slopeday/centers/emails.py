@@ -8,6 +8,7 @@ from django.template.loader import render_to_string
 
 from slopeday.centers.branding import choose_text_color, get_logo_url
 from slopeday.centers.models import Center
+from slopeday.common.text import collapse_whitespace
 
 
 @dataclass(frozen=True)
@@ -35,15 +36,11 @@ def send_center_email(
     }
     _, sender_address = parseaddr(settings.DEFAULT_FROM_EMAIL)
     email = EmailMultiAlternatives(
-        subject=_collapse_whitespace(subject),
+        subject=collapse_whitespace(subject),
         body=render_to_string("emails/message.txt", context),
-        from_email=formataddr((_collapse_whitespace(center.name), sender_address)),
+        from_email=formataddr((collapse_whitespace(center.name), sender_address)),
         to=[recipient],
         reply_to=[center.email],
     )
     email.attach_alternative(render_to_string("emails/message.html", context), "text/html")
     email.send()
-
-
-def _collapse_whitespace(header_value: str) -> str:
-    return " ".join(header_value.split())

@@ -1,6 +1,6 @@
 from datetime import datetime
 from functools import cached_property
-from typing import Any
+from typing import Any, cast
 from zoneinfo import ZoneInfo
 
 from drf_spectacular.utils import extend_schema_field
@@ -31,7 +31,7 @@ class CenterDateTimeField(serializers.DateTimeField):
 
     @cached_property
     def zone(self) -> ZoneInfo:
-        return ZoneInfo(self.context["center"].timezone)
+        return cast(ZoneInfo, self.context["center"].zone)
 
     def to_representation(self, value: datetime) -> str:
         return value.astimezone(self.zone).isoformat(timespec="seconds")

@@ -2,6 +2,7 @@ from django.db.models import QuerySet
 from django.utils.text import Truncator
 
 from slopeday.accounts.models import Account
+from slopeday.common.text import collapse_whitespace
 from slopeday.messaging.models import Message, Thread
 
 PREVIEW_LENGTH = 140
@@ -25,4 +26,4 @@ def get_message_preview(message: Message) -> str:
     """Return the start of the text on one line, or "Photo" or "Video" if there is no text."""
     if message.attachment and not message.text:
         return message.attachment.get_kind_display()
-    return Truncator(" ".join(message.text.split())).chars(PREVIEW_LENGTH)[:PREVIEW_LENGTH]
+    return Truncator(collapse_whitespace(message.text)).chars(PREVIEW_LENGTH)[:PREVIEW_LENGTH]

@@ -7,6 +7,7 @@ from segno.helpers import make_epc_qr
 from slopeday.billing.pdf.content import InvoiceContent
 from slopeday.billing.pdf.document import BODY, DETAIL, LABEL, MARGIN, Document
 from slopeday.billing.selectors import PaymentDetails
+from slopeday.common.text import collapse_whitespace
 
 QR_CODE_SIZE = 28
 TEXT_WIDTH = 125
@@ -51,7 +52,7 @@ def _draw_field(document: Document, label: str, value: str) -> None:
 
 
 def _create_epc_image(details: PaymentDetails, euros: Decimal) -> BytesIO:
-    name = " ".join(details.recipient.split())[:MAX_EPC_NAME_LENGTH]
+    name = collapse_whitespace(details.recipient)[:MAX_EPC_NAME_LENGTH]
     qr_code = make_epc_qr(
         name=name.encode()[:MAX_EPC_NAME_BYTES].decode(errors="ignore"),
         iban=details.iban.replace(" ", ""),

@@ -7,6 +7,7 @@ from itertools import islice
 
 from django.core.exceptions import ValidationError
 
+from slopeday.common.text import collapse_whitespace
 from slopeday.office.sections.family_import.columns import (
     COLUMNS_BY_HEADING,
     REQUIRED_COLUMN_NAMES,
@@ -99,4 +100,4 @@ def _convert_cell(cell: object) -> str:
     if isinstance(cell, float) and cell.is_integer():
         return str(int(cell))
     text = unicodedata.normalize("NFC", str(cell)).translate(INVISIBLE_CHARACTERS)
-    return " ".join(text.split())
+    return collapse_whitespace(text)
